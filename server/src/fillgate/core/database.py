@@ -1,0 +1,86 @@
+"""The engine, the request's transaction and row lookups."""
+
+from collections.abc import AsyncIterator, Mapping
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from psycopg.errors import IntegrityError as DriverIntegrityError
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fillgate.core.errors import ApiError, NotFoundError
+from fillgate.core.settings import DatabaseSettings
+from fillgate.core.tables import Table
+
+TableT = TypeVar("TableT", bound=Table)
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def build_driver_url(settings: DatabaseSettings) -> URL:
+    return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(settings),
+        hide_parameters=True,
+        pool_size=10,
+        max_overflow=0,
+        pool_timeout=10,
+        connect_args={"connect_timeout": 3},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session. This is the only function that commits a request."""
+    async with request.app.state.session_factory() as session:
+        try:
+            yield session
+        except ApiError as error:
+            if error.commits_transaction:
+                await session.commit()
+            raise
+        await session.commit()
+        request.app.state.dispatcher.dispatch_commands(session)
+
+
+# With the default scope, the commit would run after the response is sent.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def get_row(session: AsyncSession, table: type[TableT], row_id: UUID) -> TableT:
+    """Return the row of `table` with `row_id`, or raise `NotFoundError`."""
+    row = await session.get(table, row_id)
+    if row is None:
+        raise NotFoundError(f"{table.__name__} id={row_id} does not exist")
+    return row
+
+
+async def lock_row(session: AsyncSession, table: type[TableT], row_id: UUID) -> TableT:
+    """Re-read the row of `table` with `row_id` and hold its lock until commit.
+
+    FOR NO KEY UPDATE does not block inserts that reference the row.
+    """
+    row = await session.get(table, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    if row is None:
+        raise NotFoundError(f"{table.__name__} id={row_id} does not exist")
+    return row
+
+
+async def flush_changes(session: AsyncSession, errors_by_constraint: Mapping[str, ApiError]) -> None:
+    """Flush `session`, raising the mapped error if a constraint in `errors_by_constraint` is violated."""
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        constraint_name = error.orig.diag.constraint_name if isinstance(error.orig, DriverIntegrityError) else None
+        if constraint_name is not None and constraint_name in errors_by_constraint:
+            raise errors_by_constraint[constraint_name] from error
+        raise

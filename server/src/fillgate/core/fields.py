@@ -1,0 +1,33 @@
+"""Field types that normalise and limit user input."""
+
+import unicodedata
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, PlainSerializer, StringConstraints
+
+MAX_AMOUNT_MINOR = 10**13
+
+
+def normalize_text(value: object) -> object:
+    """Trim `value`, collapse its whitespace and refuse control characters (PostgreSQL cannot store NUL)."""
+    if not isinstance(value, str):
+        return value
+    text = unicodedata.normalize("NFC", " ".join(value.split()))
+    if any(unicodedata.category(character) in {"Cc", "Cs"} for character in text):
+        raise ValueError("text must not contain control characters or unpaired surrogates")
+    return text
+
+
+NormalizedText = BeforeValidator(normalize_text)
+
+Name = Annotated[str, StringConstraints(min_length=1, max_length=120), NormalizedText]
+Reason = Annotated[str, StringConstraints(min_length=1, max_length=500), NormalizedText]
+SearchText = Annotated[str, StringConstraints(max_length=100), NormalizedText]
+Email = Annotated[EmailStr, NormalizedText, AfterValidator(str.lower)]
+
+AmountMinor = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_MINOR)]
+PositiveAmountMinor = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT_MINOR)]
+SignedAmountMinor = Annotated[int, Field(strict=True, ge=-MAX_AMOUNT_MINOR, le=MAX_AMOUNT_MINOR)]
+
+Kilograms = Annotated[Decimal, PlainSerializer(lambda value: f"{value:.3f}", return_type=str, when_used="json")]

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from fillgate.fills import models  # noqa: F401
+
+router = APIRouter(tags=["fills"])

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from fillgate.gate import models  # noqa: F401
+
+router = APIRouter(tags=["gate"])

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from fillgate.handovers import models  # noqa: F401
+
+router = APIRouter(tags=["handovers"])

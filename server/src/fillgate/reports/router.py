@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from fillgate.audit import models  # noqa: F401
+
+router = APIRouter(tags=["reports"])

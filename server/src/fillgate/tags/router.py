@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from fillgate.tags import models  # noqa: F401
+
+router = APIRouter(tags=["tags"])
