@@ -13,6 +13,8 @@ def upgrade() -> None:
     op.create_table(
         "customer_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_key", sa.Uuid(), nullable=True),
+        sa.Column("request_sha256", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("name", sa.String(collation="und-x-icu"), nullable=False),
         sa.Column(
             "kind", sa.Enum("credit", "advance", name="accountkind", native_enum=False, length=40), nullable=False
@@ -20,7 +22,9 @@ def upgrade() -> None:
         sa.Column("credit_limit_minor", sa.BigInteger(), nullable=False),
         sa.Column("balance_minor", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_accounts")),
+        sa.UniqueConstraint("client_key", name=op.f("uq_customer_accounts_client_key")),
     )
+    op.create_index(op.f("ix_customer_accounts_name_id"), "customer_accounts", ["name", "id"], unique=False)
     op.create_table(
         "locations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -140,6 +144,7 @@ def upgrade() -> None:
         sa.Column("client_key", sa.Uuid(), nullable=True),
         sa.Column("location_id", sa.Uuid(), nullable=False),
         sa.Column("filler_id", sa.Uuid(), nullable=False),
+        sa.Column("count_marker", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("fill_count", sa.Integer(), nullable=False),
         sa.Column("expected_minor", sa.BigInteger(), nullable=False),
         sa.Column("cash_counted_minor", sa.BigInteger(), nullable=False),
@@ -250,6 +255,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("short_code", name=op.f("uq_qr_tags_short_code")),
     )
     op.create_index(op.f("ix_qr_tags_batch_id"), "qr_tags", ["batch_id"], unique=False)
+    op.create_table(
+        "daily_sales",
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("arm_id", sa.Uuid(), nullable=False),
+        sa.Column("filler_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "payment_type",
+            sa.Enum("cash", "credit", "advance", name="paymenttype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("fill_count", sa.Integer(), nullable=False),
+        sa.Column("quantity_kg", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["arm_id"], ["arms.id"], name=op.f("fk_daily_sales_arm_id")),
+        sa.ForeignKeyConstraint(["filler_id"], ["users.id"], name=op.f("fk_daily_sales_filler_id")),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_daily_sales_location_id")),
+        sa.PrimaryKeyConstraint(
+            "business_date", "location_id", "arm_id", "filler_id", "payment_type", name=op.f("pk_daily_sales")
+        ),
+    )
     op.create_table(
         "vehicles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -412,6 +438,12 @@ def upgrade() -> None:
         sa.Column("void_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("replaces_fill_id", sa.Uuid(), nullable=True),
         sa.Column("replaced_by_fill_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "search_key",
+            sa.Text(),
+            sa.Computed("replace(receipt_no || ' ' || reg_number || ' ', '-', '')", persisted=True),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(["account_id"], ["customer_accounts.id"], name=op.f("fk_fills_account_id")),
         sa.ForeignKeyConstraint(["arm_id"], ["arms.id"], name=op.f("fk_fills_arm_id")),
         sa.ForeignKeyConstraint(["by_user"], ["users.id"], name=op.f("fk_fills_by_user")),
@@ -436,7 +468,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("handover_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_fills_location_id_at_id"), "fills", ["location_id", "at", "id"], unique=False)
+    op.create_index(op.f("ix_fills_payment_type_at_id"), "fills", ["payment_type", "at", "id"], unique=False)
+    op.create_index(
+        "ix_fills_search_key_characters",
+        "fills",
+        [sa.literal_column("string_to_array(search_key, NULL::text)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        "ix_fills_search_key_trigram",
+        "fills",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.create_index(op.f("ix_fills_vehicle_id_at_id"), "fills", ["vehicle_id", "at", "id"], unique=False)
+    op.create_index(
+        "ix_fills_voided", "fills", ["at", "id"], unique=False, postgresql_where=sa.text("voided_at IS NOT NULL")
+    )
     op.create_index(
         op.f("ix_fills_voided_at"),
         "fills",
@@ -470,6 +523,7 @@ def upgrade() -> None:
         sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.ForeignKeyConstraint(["account_id"], ["customer_accounts.id"], name=op.f("fk_account_entries_account_id")),
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_account_entries_created_by")),
         sa.ForeignKeyConstraint(["fill_id"], ["fills.id"], name=op.f("fk_account_entries_fill_id")),
@@ -482,15 +536,40 @@ def upgrade() -> None:
         ["account_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_account_entries_manual",
+        "account_entries",
+        ["account_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("fill_id IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_account_entries_manual", table_name="account_entries", postgresql_where=sa.text("fill_id IS NULL")
+    )
     op.drop_index(op.f("ix_account_entries_account_id_created_at_id"), table_name="account_entries")
     op.drop_table("account_entries")
     op.drop_index("uq_fills_gate_entry_id", table_name="fills", postgresql_where=sa.text("voided_at IS NULL"))
     op.drop_index("ix_fills_without_handover", table_name="fills", postgresql_where=sa.text("handover_id IS NULL"))
     op.drop_index(op.f("ix_fills_voided_at"), table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
+    op.drop_index("ix_fills_voided", table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
     op.drop_index(op.f("ix_fills_vehicle_id_at_id"), table_name="fills")
+    op.drop_index(
+        "ix_fills_search_key_trigram",
+        table_name="fills",
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_index(
+        "ix_fills_search_key_characters",
+        table_name="fills",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_index(op.f("ix_fills_payment_type_at_id"), table_name="fills")
     op.drop_index(op.f("ix_fills_location_id_at_id"), table_name="fills")
     op.drop_index(op.f("ix_fills_handover_id"), table_name="fills", postgresql_where=sa.text("handover_id IS NOT NULL"))
     op.drop_index(op.f("ix_fills_by_user_at_id"), table_name="fills")
@@ -524,6 +603,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_vehicles_cylinder_test_due_on"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_account_id"), table_name="vehicles")
     op.drop_table("vehicles")
+    op.drop_table("daily_sales")
     op.drop_index(op.f("ix_qr_tags_batch_id"), table_name="qr_tags")
     op.drop_table("qr_tags")
     op.drop_index(op.f("ix_arms_dispenser_id"), table_name="arms")
@@ -549,4 +629,5 @@ def downgrade() -> None:
     op.drop_table("audit_log")
     op.drop_table("users")
     op.drop_table("locations")
+    op.drop_index(op.f("ix_customer_accounts_name_id"), table_name="customer_accounts")
     op.drop_table("customer_accounts")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, text
 from sqlmodel import Field
 
 from fillgate.core.clock import get_current_time
@@ -24,7 +24,11 @@ class CustomerAccount(Table, table=True):
     """`balance_minor` is the amount owed on a credit account and the money held on an advance account."""
 
     __tablename__ = "customer_accounts"
+    __table_args__ = (Index(None, "name", "id"),)
 
+    client_key: UUID | None = Field(default=None, unique=True)
+    # Identifies the user and values of the creating request, so a retry is recognised after later edits too.
+    request_sha256: str | None = None
     name: str = Field(sa_type=NAME_TYPE)
     kind: AccountKind = Field(sa_type=build_enum_type(AccountKind))
     credit_limit_minor: int = Field(default=0, sa_type=BigInteger)
@@ -41,7 +45,10 @@ class AccountEntry(Table, table=True):
     """Append-only. `amount_minor` is the signed change of the account's balance."""
 
     __tablename__ = "account_entries"
-    __table_args__ = (Index(None, "account_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "account_id", "created_at", "id"),
+        Index("ix_account_entries_manual", "account_id", "created_at", "id", postgresql_where=text("fill_id IS NULL")),
+    )
 
     account_id: UUID = Field(foreign_key="customer_accounts.id")
     client_key: UUID | None = Field(default=None, unique=True)
@@ -52,3 +59,5 @@ class AccountEntry(Table, table=True):
     note: str | None = None
     created_by: UUID = Field(foreign_key="users.id")
     created_at: datetime = Field(default_factory=get_current_time)
+    # The zone that dates an entry without a fill. An entry with a fill is dated in `Fill.time_zone`.
+    time_zone: str | None = None

@@ -19,6 +19,8 @@ class CashHandover(Table, table=True):
     client_key: UUID | None = Field(default=None, unique=True)
     location_id: UUID = Field(foreign_key="locations.id")
     filler_id: UUID = Field(foreign_key="users.id")
+    # Stored only to compare a retry with the first request.
+    count_marker: str | None = None
     fill_count: int
     expected_minor: int = Field(sa_type=BigInteger)
     cash_counted_minor: int = Field(sa_type=BigInteger)
