@@ -3,10 +3,13 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, text
-from sqlmodel import Field
+from sqlalchemy import BigInteger, Column, Computed, Index, Numeric, Text, text
+from sqlmodel import Field, SQLModel
 
 from fillgate.core.tables import KILOGRAMS_TYPE, Table, build_enum_type
+
+# Every search reads a GIN index's pending list sequentially. The limit is in kilobytes; the default is 4096.
+GIN_PARAMETERS = {"gin_pending_list_limit": 256}
 
 
 class PaymentType(StrEnum):
@@ -22,10 +25,25 @@ class Fill(Table, table=True):
         Index(None, "location_id", "at", "id"),
         Index(None, "by_user", "at", "id"),
         Index(None, "vehicle_id", "at", "id"),
+        Index(None, "payment_type", "at", "id"),
+        Index("ix_fills_voided", "at", "id", postgresql_where=text("voided_at IS NOT NULL")),
         Index("uq_fills_gate_entry_id", "gate_entry_id", unique=True, postgresql_where=text("voided_at IS NULL")),
         Index("ix_fills_without_handover", "location_id", "by_user", postgresql_where=text("handover_id IS NULL")),
         Index(None, "handover_id", postgresql_where=text("handover_id IS NOT NULL")),
         Index(None, "voided_at", postgresql_where=text("voided_at IS NOT NULL")),
+        Index(
+            "ix_fills_search_key_trigram",
+            "search_key",
+            postgresql_using="gin",
+            postgresql_ops={"search_key": "gin_trgm_ops"},
+            postgresql_with=GIN_PARAMETERS,
+        ),
+        Index(
+            "ix_fills_search_key_characters",
+            text("string_to_array(search_key, NULL::text)"),
+            postgresql_using="gin",
+            postgresql_with=GIN_PARAMETERS,
+        ),
     )
 
     client_key: UUID = Field(unique=True)
@@ -60,3 +78,24 @@ class Fill(Table, table=True):
     void_reason: str | None = None
     replaces_fill_id: UUID | None = Field(default=None, foreign_key="fills.id")
     replaced_by_fill_id: UUID | None = Field(default=None, foreign_key="fills.id")
+
+    # Both numbers without hyphens, each followed by a space.
+    search_key: str | None = Field(
+        default=None,
+        sa_column=Column(Text, Computed("replace(receipt_no || ' ' || reg_number || ' ', '-', '')", persisted=True)),
+    )
+
+
+class DailySales(SQLModel, table=True):
+    """Totals of the non-void fills, updated in the transaction of each fill and void. Voids can leave zeros."""
+
+    __tablename__ = "daily_sales"
+
+    business_date: date = Field(primary_key=True)
+    location_id: UUID = Field(foreign_key="locations.id", primary_key=True)
+    arm_id: UUID = Field(foreign_key="arms.id", primary_key=True)
+    filler_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    payment_type: PaymentType = Field(sa_type=build_enum_type(PaymentType), primary_key=True)
+    fill_count: int
+    quantity_kg: Decimal = Field(sa_type=Numeric(15, 3))
+    amount_minor: int = Field(sa_type=BigInteger)
