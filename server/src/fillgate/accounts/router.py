@@ -1,5 +1,65 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from fillgate.accounts import models  # noqa: F401
+from fastapi import APIRouter, Query, Response
+
+from fillgate.access.dependencies import AdminActor, AdminOrRegistrarActor
+from fillgate.accounts import entries, service
+from fillgate.accounts.schemas import (
+    AccountCreate,
+    AccountDetail,
+    AccountEntryCreate,
+    AccountEntryDetail,
+    AccountOption,
+    AccountQuery,
+    AccountSummary,
+    AccountUpdate,
+)
+from fillgate.core.database import SessionDep
+from fillgate.core.pagination import Page
 
 router = APIRouter(tags=["accounts"])
+
+
+@router.get("/accounts")
+async def list_accounts(
+    session: SessionDep, actor: AdminOrRegistrarActor, query: Annotated[AccountQuery, Query()]
+) -> Page[AccountSummary | AccountOption]:
+    """List accounts by name. An Admin receives `AccountSummary` items and a registrar `AccountOption` items."""
+    return await service.list_accounts(session, actor, query)
+
+
+@router.post("/accounts", status_code=201, responses={200: {"model": AccountDetail, "description": "Replay"}})
+async def create_account(
+    session: SessionDep, actor: AdminActor, body: AccountCreate, response: Response
+) -> AccountDetail:
+    account, is_replay = await service.create_account(session, actor, body)
+    if is_replay:
+        response.status_code = 200
+    return account
+
+
+@router.get("/accounts/{account_id}")
+async def get_account(session: SessionDep, _actor: AdminActor, account_id: UUID) -> AccountDetail:
+    return await service.get_account(session, account_id)
+
+
+@router.patch("/accounts/{account_id}")
+async def update_account(
+    session: SessionDep, actor: AdminActor, account_id: UUID, body: AccountUpdate
+) -> AccountDetail:
+    return await service.update_account(session, actor, account_id, body)
+
+
+@router.post(
+    "/accounts/{account_id}/entries",
+    status_code=201,
+    responses={200: {"model": AccountEntryDetail, "description": "Replay"}},
+)
+async def create_account_entry(
+    session: SessionDep, actor: AdminActor, account_id: UUID, body: AccountEntryCreate, response: Response
+) -> AccountEntryDetail:
+    entry, is_replay = await entries.create_entry(session, actor, account_id, body)
+    if is_replay:
+        response.status_code = 200
+    return AccountEntryDetail.model_validate(entry)
