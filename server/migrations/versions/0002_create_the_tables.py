@@ -36,6 +36,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_locations_code")),
     )
     op.create_table(
+        "sign_in_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("wrong_password", "code_request", "wrong_code", name="attemptkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_attempts")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_attempts_email_kind_expires_at"),
+        "sign_in_attempts",
+        ["email", "kind", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -173,7 +191,28 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_dispensers_location_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dispensers")),
     )
-    op.create_index(op.f("ix_dispensers_location_id"), "dispensers", ["location_id"], unique=False)
+    op.create_index(
+        "uq_dispensers_label", "dispensers", ["location_id", sa.literal_column("lower(label)")], unique=True
+    )
+    op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("invitation", "sign_in_code", name="mailkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("waiting", "sent", "failed", name="deliverystate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_mails_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_outbox_mails_user_id_kind")),
+    )
     op.create_table(
         "prices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -198,6 +237,15 @@ def upgrade() -> None:
         sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_receipt_counters_location_id")),
         sa.PrimaryKeyConstraint("location_id", "business_date", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
         "tag_batches",
@@ -241,7 +289,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_arms")),
         sa.UniqueConstraint("short_code", name=op.f("uq_arms_short_code")),
     )
-    op.create_index(op.f("ix_arms_dispenser_id"), "arms", ["dispenser_id"], unique=False)
+    op.create_index("uq_arms_label", "arms", ["dispenser_id", sa.literal_column("lower(label)")], unique=True)
     op.create_table(
         "qr_tags",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -488,6 +536,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fills_vehicle_id_at_id"), "fills", ["vehicle_id", "at", "id"], unique=False)
     op.create_index(
+        "ix_fills_void_by_handover",
+        "fills",
+        ["handover_id"],
+        unique=False,
+        postgresql_where=sa.text("voided_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_fills_voided", "fills", ["at", "id"], unique=False, postgresql_where=sa.text("voided_at IS NOT NULL")
     )
     op.create_index(
@@ -555,6 +610,7 @@ def downgrade() -> None:
     op.drop_index("ix_fills_without_handover", table_name="fills", postgresql_where=sa.text("handover_id IS NULL"))
     op.drop_index(op.f("ix_fills_voided_at"), table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
     op.drop_index("ix_fills_voided", table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
+    op.drop_index("ix_fills_void_by_handover", table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
     op.drop_index(op.f("ix_fills_vehicle_id_at_id"), table_name="fills")
     op.drop_index(
         "ix_fills_search_key_trigram",
@@ -606,16 +662,18 @@ def downgrade() -> None:
     op.drop_table("daily_sales")
     op.drop_index(op.f("ix_qr_tags_batch_id"), table_name="qr_tags")
     op.drop_table("qr_tags")
-    op.drop_index(op.f("ix_arms_dispenser_id"), table_name="arms")
+    op.drop_index("uq_arms_label", table_name="arms")
     op.drop_table("arms")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("user_locations")
     op.drop_table("tag_batches")
+    op.drop_table("sign_in_codes")
     op.drop_table("receipt_counters")
     op.drop_index(op.f("ix_prices_location_id_effective_from_id"), table_name="prices")
     op.drop_table("prices")
-    op.drop_index(op.f("ix_dispensers_location_id"), table_name="dispensers")
+    op.drop_table("outbox_mails")
+    op.drop_index("uq_dispensers_label", table_name="dispensers")
     op.drop_table("dispensers")
     op.drop_index(op.f("ix_cash_handovers_location_id_at_id"), table_name="cash_handovers")
     op.drop_index(op.f("ix_cash_handovers_filler_id_at_id"), table_name="cash_handovers")
@@ -628,6 +686,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_log_at_id"), table_name="audit_log")
     op.drop_table("audit_log")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_attempts_email_kind_expires_at"), table_name="sign_in_attempts")
+    op.drop_table("sign_in_attempts")
     op.drop_table("locations")
     op.drop_index(op.f("ix_customer_accounts_name_id"), table_name="customer_accounts")
     op.drop_table("customer_accounts")

@@ -30,6 +30,7 @@ class Fill(Table, table=True):
         Index("uq_fills_gate_entry_id", "gate_entry_id", unique=True, postgresql_where=text("voided_at IS NULL")),
         Index("ix_fills_without_handover", "location_id", "by_user", postgresql_where=text("handover_id IS NULL")),
         Index(None, "handover_id", postgresql_where=text("handover_id IS NOT NULL")),
+        Index("ix_fills_void_by_handover", "handover_id", postgresql_where=text("voided_at IS NOT NULL")),
         Index(None, "voided_at", postgresql_where=text("voided_at IS NOT NULL")),
         Index(
             "ix_fills_search_key_trigram",
