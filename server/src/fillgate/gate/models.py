@@ -2,8 +2,8 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, text
-from sqlmodel import Field
+from sqlalchemy import ColumnElement, Index, literal_column, text
+from sqlmodel import Field, col
 
 from fillgate.core.clock import get_current_time
 from fillgate.core.tables import Table, build_enum_type
@@ -46,3 +46,19 @@ class GateEntry(Table, table=True):
         if self.state == GateEntryState.OPEN and now - self.at > GATE_ENTRY_LIFETIME:
             return GateEntryState.EXPIRED
         return self.state
+
+
+# The value is a literal because a prepared plan cannot match a bound parameter to the partial index.
+HAS_STORED_OPEN_STATE = col(GateEntry.state) == literal_column(f"'{GateEntryState.OPEN}'")
+
+
+def build_state_filter(state: GateEntryState, now: datetime) -> ColumnElement[bool]:
+    """Match the entries whose `get_state(now)` is `state`."""
+    is_within_lifetime = col(GateEntry.at) >= now - GATE_ENTRY_LIFETIME
+    match state:
+        case GateEntryState.OPEN:
+            return HAS_STORED_OPEN_STATE & is_within_lifetime
+        case GateEntryState.EXPIRED:
+            return (col(GateEntry.state) == state) | (HAS_STORED_OPEN_STATE & ~is_within_lifetime)
+        case GateEntryState.FILLED:
+            return col(GateEntry.state) == state

@@ -1,5 +1,41 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-from fillgate.gate import models  # noqa: F401
+from fastapi import APIRouter, Depends, Query, Response
+
+from fillgate.access.actor import Actor
+from fillgate.access.dependencies import EntryActor, require_role
+from fillgate.access.models import Role
+from fillgate.core.database import SessionDep
+from fillgate.gate import queries, service
+from fillgate.gate.schemas import GateEntryCreate, GateEntryPage, GateEntryQuery, GateEntrySummary
 
 router = APIRouter(tags=["gate"])
+
+GateEntryReaderActor = Annotated[Actor, Depends(require_role(Role.INCHARGE, Role.ENTRY, Role.FILLER))]
+
+
+@router.post(
+    "/gate-entries",
+    status_code=201,
+    responses={200: {"model": GateEntrySummary, "description": "The entry that `clientKey` already created"}},
+)
+async def create_gate_entry(
+    session: SessionDep, actor: EntryActor, body: GateEntryCreate, response: Response
+) -> GateEntrySummary:
+    entry, is_replay = await service.create_gate_entry(session, actor, body)
+    if is_replay:
+        response.status_code = 200
+    return entry
+
+
+@router.get("/gate-entries")
+async def list_gate_entries(
+    session: SessionDep, actor: GateEntryReaderActor, query: Annotated[GateEntryQuery, Query()]
+) -> GateEntryPage:
+    return await queries.list_gate_entries(session, actor, query)
+
+
+@router.post("/gate-entries/{gate_entry_id}/close")
+async def close_gate_entry(session: SessionDep, actor: GateEntryReaderActor, gate_entry_id: UUID) -> GateEntrySummary:
+    return await service.close_gate_entry(session, actor, gate_entry_id)
