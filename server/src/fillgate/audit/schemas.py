@@ -1,9 +1,24 @@
 from collections.abc import Sequence
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
 
+from pydantic import AfterValidator, AwareDatetime, Field
+
+from fillgate.audit.models import AuditAction
+from fillgate.core.events import Entity
 from fillgate.core.fields import Kilograms
+from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import ResponseSchema
 
 AuditValue = str | bool | int | list[str] | None
+
+# Converted to UTC because PostgreSQL refuses an offset beyond 16 hours.
+Instant = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda value: value.astimezone(UTC)),
+]
 
 
 class FieldChange(ResponseSchema):
@@ -23,3 +38,34 @@ class AuditDetails(ResponseSchema):
     receipt_no: str | None = None
     amount_minor: int | None = None
     quantity_kg: Kilograms | None = None
+
+
+class AuditLogQuery(PageQuery):
+    """`startAt` is inclusive and `endAt` is exclusive."""
+
+    user_id: UUID | None = None
+    entity: Entity | None = None
+    entity_id: UUID | None = None
+    start_at: Instant | None = None
+    end_at: Instant | None = None
+
+
+class ActivityQuery(PageQuery):
+    location_id: UUID | None = None
+
+
+class AuditLogEntry(ResponseSchema):
+    id: UUID
+    at: datetime
+    user_id: UUID
+    user_name: str
+    action: AuditAction
+    entity: Entity
+    entity_id: UUID
+    subject: str
+    details: AuditDetails
+    # The vehicle of a vehicle or gate entry row; a gate entry has no screen of its own.
+    vehicle_id: UUID | None
+    location_id: UUID | None
+    location_name: str | None
+    time_zone: str | None

@@ -11,6 +11,10 @@ from fillgate.core.events import publish_event
 from fillgate.core.tables import Table
 
 
+def serialize_details(details: AuditDetails | None) -> dict[str, object]:
+    return details.model_dump(mode="json", exclude_defaults=True) if details else {}
+
+
 def record_audit(
     session: AsyncSession,
     action: AuditAction,
@@ -30,7 +34,7 @@ def record_audit(
             entity_id=entity_id,
             location_id=location_id,
             subject=subject,
-            details=details.model_dump(mode="json", exclude_defaults=True) if details else {},
+            details=serialize_details(details),
         )
     )
     publish_event(session, action.entity, location_id)

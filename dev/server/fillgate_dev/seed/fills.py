@@ -1,0 +1,60 @@
+from datetime import timedelta
+from decimal import Decimal
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fillgate.access.models import Role
+from fillgate.audit.models import AuditAction
+from fillgate.audit.schemas import AuditDetails
+from fillgate.core.clock import get_business_date
+from fillgate.fills.amounts import calculate_amount_minor
+from fillgate.fills.daily_sales import update_daily_sales
+from fillgate.fills.models import Fill, PaymentType
+from fillgate.fills.receipt_numbers import allocate_receipt_no
+from fillgate.gate.models import GateEntryState
+from fillgate_dev.seed.dataset import CURRENCY, Dataset
+from fillgate_dev.seed.gate_entries import add_gate_entry
+from fillgate_dev.seed.visits import Visit
+
+ACCOUNT_PAYMENT_PROBABILITY = 0.9
+
+
+async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fill:
+    """Add the gate entry and fill of `visit`. The receipt counter and the daily totals are written at once."""
+    random, vehicle, location = dataset.random, visit.vehicle.row, visit.station.location
+    admitted_at = visit.at - timedelta(minutes=random.uniform(4, 15))
+    gate_entry = add_gate_entry(dataset, visit, admitted_at, state=GateEntryState.FILLED)
+    filler = random.choice(visit.station.list_users(Role.FILLER))
+    dispenser, arm = random.choice(visit.station.active_arms)
+    account = visit.vehicle.account if random.random() < ACCOUNT_PAYMENT_PROBABILITY else None
+    quantity_kg = round(vehicle.cylinder_kg * Decimal(random.randint(450, 950)) / 1000, 2)
+    price_per_kg_minor = visit.station.get_price_per_kg_minor(visit.at)
+    business_date = get_business_date(visit.at, location.time_zone)
+    fill = Fill(
+        client_key=dataset.generate_uuid(),
+        gate_entry_id=gate_entry.id,
+        vehicle_id=vehicle.id,
+        location_id=location.id,
+        arm_id=arm.id,
+        quantity_kg=quantity_kg,
+        price_per_kg_minor=price_per_kg_minor,
+        amount_minor=calculate_amount_minor(quantity_kg, price_per_kg_minor),
+        payment_type=PaymentType(account.kind) if account else PaymentType.CASH,
+        account_id=account.id if account else None,
+        receipt_no=await allocate_receipt_no(session, location, business_date),
+        business_date=business_date,
+        by_user=filler.id,
+        at=visit.at,
+        location_name=location.name,
+        time_zone=location.time_zone,
+        currency=CURRENCY,
+        reg_number=vehicle.reg_number,
+        dispenser_label=dispenser.label,
+        arm_label=arm.label,
+        filler_name=filler.name,
+        account_name=account.name if account else None,
+    )
+    await update_daily_sales(session, fill)
+    details = AuditDetails(receipt_no=fill.receipt_no, amount_minor=fill.amount_minor, quantity_kg=quantity_kg)
+    dataset.add_audit_row(AuditAction.FILL_CREATED, filler, fill.at, fill.id, fill.reg_number, location.id, details)
+    return dataset.add_row(fill)
