@@ -1,0 +1,48 @@
+"""The background worker: `arq fillgate.worker.WorkerSettings`. Importing this module reads the environment."""
+
+from dataclasses import replace
+
+from arq import cron, func
+from arq.connections import RedisSettings
+from pydantic_core import from_json, to_json
+from redis import ConnectionError as RedisConnectionError
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
+
+from fillgate.auth.jobs import JobContext, enqueue_due_mails, prune_expired_rows, send_mail
+from fillgate.core.database import create_engine, create_session_factory
+from fillgate.core.settings import Settings
+from fillgate.mail.outbox import SEND_MAIL_JOB
+
+UNLIMITED_RETRIES = -1
+
+settings = Settings()
+
+
+async def create_job_context(ctx: JobContext) -> None:
+    engine = create_engine(settings)
+    ctx.update(settings=settings, engine=engine, session_factory=create_session_factory(engine))
+
+
+async def close_job_context(ctx: JobContext) -> None:
+    await ctx["engine"].dispose()
+
+
+class WorkerSettings:
+    functions = (func(send_mail, name=SEND_MAIL_JOB),)
+    cron_jobs = (
+        cron(enqueue_due_mails, second={0, 20, 40}, run_at_startup=True),
+        cron(prune_expired_rows, minute=0),
+    )
+    on_startup = create_job_context
+    on_shutdown = close_job_context
+    # Without a retry policy, arq exits when Redis restarts.
+    redis_settings = replace(
+        RedisSettings.from_dsn(str(settings.redis_url)),
+        retry=Retry(ConstantBackoff(1), UNLIMITED_RETRIES),
+        retry_on_error=[RedisConnectionError, OSError],
+    )
+    job_serializer = to_json
+    job_deserializer = from_json
+    job_timeout = 60
+    keep_result = 0
