@@ -11,3 +11,19 @@ class ArmInactiveError(ConflictError):
 
 class ArmLocationMismatchError(ConflictError):
     code = ErrorCode.ARM_LOCATION_MISMATCH
+
+
+class DuplicateLocationCodeError(ConflictError):
+    code = ErrorCode.DUPLICATE_LOCATION_CODE
+
+
+class LocationCodeLockedError(ConflictError):
+    code = ErrorCode.LOCATION_CODE_LOCKED
+
+
+class DuplicateLabelError(ConflictError):
+    code = ErrorCode.DUPLICATE_LABEL
+
+
+class PriceAlreadyEffectiveError(ConflictError):
+    code = ErrorCode.PRICE_ALREADY_EFFECTIVE

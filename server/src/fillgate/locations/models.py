@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, text
 from sqlmodel import Field, SQLModel
 
 from fillgate.core.clock import get_current_time
@@ -33,16 +33,18 @@ class Price(Table, table=True):
 
 class Dispenser(Table, table=True):
     __tablename__ = "dispensers"
+    __table_args__ = (Index("uq_dispensers_label", "location_id", text("lower(label)"), unique=True),)
 
-    location_id: UUID = Field(foreign_key="locations.id", index=True)
+    location_id: UUID = Field(foreign_key="locations.id")
     label: str = Field(sa_type=NAME_TYPE)
 
 
 class Arm(Table, table=True):
     __tablename__ = "arms"
+    __table_args__ = (Index("uq_arms_label", "dispenser_id", text("lower(label)"), unique=True),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    dispenser_id: UUID = Field(foreign_key="dispensers.id", index=True)
+    dispenser_id: UUID = Field(foreign_key="dispensers.id")
     label: str = Field(sa_type=NAME_TYPE)
     short_code: str = Field(default_factory=lambda: generate_short_code(CodeKind.ARM), unique=True)
     active: bool = True
