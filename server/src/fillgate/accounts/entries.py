@@ -25,13 +25,14 @@ async def create_entry(
 ) -> tuple[AccountEntry, bool]:
     """Return the entry and whether the request is a replay. The account's lock serialises concurrent retries."""
     account = await lock_row(session, CustomerAccount, account_id)
-    is_topup = body.kind == AccountEntryKind.TOPUP
+    kind = AccountEntryKind(body.kind)
+    is_topup = kind == AccountEntryKind.TOPUP
     change_minor = -body.amount_minor if is_topup and account.kind == AccountKind.CREDIT else body.amount_minor
 
     reuse_error = ClientKeyReusedError(f"client_key={body.client_key} was used by another user or with other values")
     if entry := (await session.exec(select(AccountEntry).where(AccountEntry.client_key == body.client_key))).first():
-        stored_values = (entry.created_by, entry.account_id, entry.kind.value, entry.amount_minor, entry.note)
-        if stored_values != (actor.id, account.id, body.kind, change_minor, body.note):
+        stored_values = (entry.created_by, entry.account_id, entry.kind, entry.amount_minor, entry.note)
+        if stored_values != (actor.id, account.id, kind, change_minor, body.note):
             raise reuse_error
         return entry, True
 
@@ -46,7 +47,7 @@ async def create_entry(
     entry = append_entry(
         session,
         account,
-        kind=AccountEntryKind(body.kind),
+        kind=kind,
         amount_minor=change_minor,
         created_by=actor.id,
         note=body.note,

@@ -10,13 +10,11 @@ from fillgate.accounts.schemas import (
     AccountDetail,
     AccountEntryCreate,
     AccountEntryDetail,
-    AccountOption,
+    AccountPage,
     AccountQuery,
-    AccountSummary,
     AccountUpdate,
 )
 from fillgate.core.database import SessionDep
-from fillgate.core.pagination import Page
 
 router = APIRouter(tags=["accounts"])
 
@@ -24,8 +22,7 @@ router = APIRouter(tags=["accounts"])
 @router.get("/accounts")
 async def list_accounts(
     session: SessionDep, actor: AdminOrRegistrarActor, query: Annotated[AccountQuery, Query()]
-) -> Page[AccountSummary | AccountOption]:
-    """List accounts by name. An Admin receives `AccountSummary` items and a registrar `AccountOption` items."""
+) -> AccountPage:
     return await service.list_accounts(session, actor, query)
 
 

@@ -6,7 +6,7 @@ from pydantic import ValidationInfo, field_validator
 
 from fillgate.accounts.models import AccountEntryKind, AccountKind
 from fillgate.core.fields import AmountMinor, Name, Reason, SearchText, SignedAmountMinor
-from fillgate.core.pagination import PageQuery
+from fillgate.core.pagination import Page, PageQuery
 from fillgate.core.schemas import RequestSchema, ResponseSchema
 
 
@@ -52,6 +52,10 @@ class AccountSummary(AccountOption):
     balance_minor: int
     available_minor: int
     needs_attention: bool
+
+
+class AccountPage(Page[AccountSummary | AccountOption]):
+    """An Admin receives `AccountSummary` items and a registrar `AccountOption` items."""
 
 
 class AccountDetail(AccountSummary):

@@ -15,6 +15,7 @@ from fillgate.accounts.schemas import (
     AccountDetail,
     AccountEntryCreate,
     AccountOption,
+    AccountPage,
     AccountQuery,
     AccountSummary,
     AccountUpdate,
@@ -24,15 +25,13 @@ from fillgate.audit.schemas import AuditDetails
 from fillgate.audit.service import apply_changes, record_audit
 from fillgate.core.database import flush_changes, lock_row
 from fillgate.core.errors import ClientKeyReusedError, ForbiddenError, NotFoundError, ValidationFailedError
-from fillgate.core.pagination import Page, fetch_page
+from fillgate.core.pagination import fetch_page
 
 # The vehicles package imports this one, so its model cannot be imported here.
 VEHICLES_TABLE = table("vehicles", column("account_id", Uuid))
 
 
-async def list_accounts(
-    session: AsyncSession, actor: Actor, query: AccountQuery
-) -> Page[AccountSummary | AccountOption]:
+async def list_accounts(session: AsyncSession, actor: Actor, query: AccountQuery) -> AccountPage:
     is_admin = actor.role is Role.ADMIN
     statement = select(CustomerAccount, build_low_funds_filter())
     if query.q:
@@ -47,7 +46,8 @@ async def list_accounts(
     def build_item(account: CustomerAccount, needs_attention: bool) -> AccountSummary | AccountOption:
         return build_summary(account, needs_attention) if is_admin else AccountOption.model_validate(account)
 
-    return await fetch_page(session, statement, query, table=CustomerAccount, sort_field="name", build_item=build_item)
+    page = await fetch_page(session, statement, query, table=CustomerAccount, sort_field="name", build_item=build_item)
+    return AccountPage(items=page.items, next_cursor=page.next_cursor)
 
 
 def build_summary(account: CustomerAccount, needs_attention: bool) -> AccountSummary:

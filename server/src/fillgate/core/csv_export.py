@@ -6,6 +6,7 @@ from collections.abc import AsyncIterable, AsyncIterator, Awaitable, Callable, S
 from datetime import datetime
 from decimal import Decimal
 from io import StringIO
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Request
@@ -20,6 +21,7 @@ CHUNK_CHARACTER_COUNT = 64 * 1024
 BYTE_ORDER_MARK = "\ufeff"
 # Excel also starts a cell after a semicolon in locales that have a decimal comma.
 FORMULA_START_PATTERN = re.compile(r'(^|;)(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])')
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": {"schema": {"type": "string"}}}}}
 
 CsvCell = str | int | Decimal | None
 CsvRow = Sequence[CsvCell]
@@ -32,12 +34,16 @@ class BatchQuery(PageQuery):
 
 
 class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
+    """Has no `media_type`, which OpenAPI would apply to the route's JSON errors too. Routes pass `CSV_RESPONSES`."""
 
 
 def build_csv_response(filename: str, header: Sequence[str], rows: AsyncIterable[CsvRow]) -> CsvResponse:
     """Stream `rows` as an attachment. `filename` is not escaped, so it must be ASCII without quotes."""
-    return CsvResponse(encode_rows(header, rows), headers={"Content-Disposition": f'attachment; filename="{filename}"'})
+    return CsvResponse(
+        encode_rows(header, rows),
+        media_type="text/csv",
+        headers={"Content-Disposition": f'attachment; filename="{filename}"'},
+    )
 
 
 async def stream_items(

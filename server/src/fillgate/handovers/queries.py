@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -28,17 +28,18 @@ from fillgate.handovers.schemas import (
 from fillgate.locations.models import Location
 
 
-def require_filler_access(actor: Actor, filler_id: UUID) -> None:
-    if actor.role is Role.FILLER and filler_id != actor.id:
-        raise ForbiddenError(f"user_id={actor.id} may not read the handovers of another Filler")
-
-
-def build_filler_filter(actor: Actor, column: Mapped[Any], filler_id: UUID | None) -> ColumnElement[bool]:
-    """Restrict `column` to `filler_id`, and for a Filler always to their own id."""
-    if filler_id is not None:
-        require_filler_access(actor, filler_id)
-        return column == filler_id
-    return column == actor.id if actor.role is Role.FILLER else true()
+def build_access_filter(
+    actor: Actor, query: PendingHandoverQuery, location_column: Mapped[Any], filler_column: Mapped[Any]
+) -> ColumnElement[bool]:
+    """Select the rows that match `query` and that `actor` may read. A Filler reads their own at any location."""
+    conditions = []
+    if actor.role is Role.FILLER:
+        conditions.append(filler_column == actor.id)
+    if actor.role is not Role.FILLER or query.location_id is not None:
+        conditions.append(actor.build_location_filter(location_column, query.location_id))
+    if query.filler_id is not None:
+        conditions.append(filler_column == query.filler_id)
+    return and_(*conditions)
 
 
 async def list_pending_handovers(
@@ -47,8 +48,7 @@ async def list_pending_handovers(
     groups = await list_fill_groups(
         session,
         col(Fill.handover_id).is_(None),
-        actor.build_location_filter(col(Fill.location_id), query.location_id),
-        build_filler_filter(actor, col(Fill.by_user), query.filler_id),
+        build_access_filter(actor, query, col(Fill.location_id), col(Fill.by_user)),
     )
     return [
         PendingHandover(
@@ -92,8 +92,7 @@ def build_summary(
 
 async def list_handovers(session: AsyncSession, actor: Actor, query: CashHandoverQuery) -> Page[CashHandoverSummary]:
     statement = build_summary_statement().where(
-        actor.build_location_filter(col(CashHandover.location_id), query.location_id),
-        build_filler_filter(actor, col(CashHandover.filler_id), query.filler_id),
+        build_access_filter(actor, query, col(CashHandover.location_id), col(CashHandover.filler_id))
     )
     if query.short_only:
         statement = statement.where(build_short_filter())
@@ -109,8 +108,10 @@ async def get_handover(session: AsyncSession, actor: Actor, handover_id: UUID) -
     if row is None:
         raise NotFoundError(f"CashHandover id={handover_id} does not exist")
     summary = build_summary(*row)
-    actor.require_location(summary.location_id)
-    require_filler_access(actor, summary.filler_id)
+    if actor.role is not Role.FILLER:
+        actor.require_location(summary.location_id)
+    elif summary.filler_id != actor.id:
+        raise ForbiddenError(f"handover_id={handover_id} does not belong to user_id={actor.id}")
     [group] = await list_fill_groups(session, col(Fill.handover_id) == handover_id)
     return CashHandoverDetail(
         **dict(summary), totals=group.totals, first_fill_at=group.first_fill_at, last_fill_at=group.last_fill_at

@@ -24,7 +24,7 @@ class CashHandoverCreate(RequestSchema):
     client_key: UUID | None = None
     location_id: UUID
     filler_id: UUID
-    count_marker: str = Field(max_length=100)
+    count_marker: str = Field(max_length=100, pattern=r"^[A-Za-z0-9_=-]+$")
     expected_minor: AmountMinor
     cash_counted_minor: AmountMinor
     slips_minor: AmountMinor = 0

@@ -34,7 +34,7 @@ async def create_handover(session: AsyncSession, actor: Actor, body: CashHandove
     actor.require_location(body.location_id)
     await get_row(session, Location, body.location_id)
     marker = decode_marker(body.count_marker)
-    handover = CashHandover(**values, fill_count=0)
+    handover = CashHandover(**body.model_dump(), by_user=actor.id, fill_count=0)
     session.add(handover)
     await flush_changes(session, {"uq_cash_handovers_client_key": reuse_error})
     await cover_fills(session, handover, marker)

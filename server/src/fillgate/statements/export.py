@@ -46,7 +46,7 @@ async def export_statement(
 
     def build_row(cells: dict[str, CsvCell], balance_minor: int) -> CsvRow:
         balance = convert_to_major_units(balance_minor, settings.currency_exponent)
-        row = cells | {"Account": account.name, "Balance": balance, "Currency": settings.currency}
+        row: dict[str, CsvCell] = {**cells, "Account": account.name, "Balance": balance, "Currency": settings.currency}
         return [row.get(column_name) for column_name in COLUMN_NAMES]
 
     async def generate_rows() -> AsyncIterator[CsvRow]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request
 
 from fillgate.access.dependencies import AdminActor
-from fillgate.core.csv_export import CsvResponse
+from fillgate.core.csv_export import CSV_RESPONSES, CsvResponse
 from fillgate.core.database import SessionDep
 from fillgate.core.pagination import Page, PageQuery
 from fillgate.core.schemas import DateRangeQuery
@@ -34,7 +34,7 @@ async def get_account_statement(
     return await service.get_statement(session, settings, account_id, period)
 
 
-@router.get("/accounts/{account_id}/statement.csv", response_class=CsvResponse)
+@router.get("/accounts/{account_id}/statement.csv", response_class=CsvResponse, responses=CSV_RESPONSES)
 async def export_account_statement(
     request: Request,
     session: SessionDep,
