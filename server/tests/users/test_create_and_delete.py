@@ -52,6 +52,7 @@ async def test_concurrent_duplicates_create_one_user(admin_client, body):
         ("name", " "),
         ("name", "a" * 121),
         ("email", "ada@example.com\r\nBcc: other@example.com"),
+        ("email", "=?utf-8?q?other?=@example.com"),
         ("role", "owner"),
     ],
 )

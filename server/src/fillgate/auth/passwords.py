@@ -12,7 +12,7 @@ from fillgate.auth.errors import PasswordTooCommonError
 # A score of 2 means at least 10^6 guesses, which the wrong-password limit spreads over years.
 MIN_STRENGTH_SCORE = 2
 # The running time of zxcvbn grows steeply with the length of its input.
-SCORED_PREFIX_LENGTH = 48
+SCORED_PREFIX_LENGTH = 32
 
 password_hasher = PasswordHash.recommended()
 executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import AfterValidator, Field, field_validator
 
 from fillgate.access.models import Role, SignInMethod, UserStatus
 from fillgate.auth.schemas import NewPassword
@@ -13,6 +13,15 @@ from fillgate.core.schemas import RequestSchema, ResponseSchema
 from fillgate.locations.schemas import LocationSummary
 from fillgate.mail.models import DeliveryState
 
+
+def refuse_encoded_word(email: str) -> str:
+    """Refuse RFC 2047 syntax, which a mail header decodes into another recipient."""
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email
+
+
+RecipientEmail = Annotated[Email, AfterValidator(refuse_encoded_word)]
 LocationIds = Annotated[list[UUID], Field(max_length=500)]
 
 
@@ -33,21 +42,30 @@ class UserQuery(PageQuery):
 
 class UserCreate(RequestSchema):
     name: Name
-    email: Email
+    email: RecipientEmail
     role: Role
     # Ignored for an Admin, who covers all locations.
-    location_ids: LocationIds = Field(default_factory=list)
+    location_ids: 
+def refuse_encoded_word(email: str) -> str:
+    """Refuse RFC 2047 syntax, which a mail header decodes into another recipient."""
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email
+
+
+RecipientEmail = Annotated[Email, AfterValidator(refuse_encoded_word)]
+LocationIds = Field(default_factory=list)
 
 
 class AdminCreate(RequestSchema):
     name: Name
-    email: Email
+    email: RecipientEmail
     password: NewPassword
 
 
 class UserUpdate(RequestSchema):
     name: Name | None = None
-    email: Email | None = None
+    email: RecipientEmail | None = None
     role: Role | None = None
     location_ids: LocationIds | None = None
 
