@@ -45,16 +45,7 @@ class UserCreate(RequestSchema):
     email: RecipientEmail
     role: Role
     # Ignored for an Admin, who covers all locations.
-    location_ids: 
-def refuse_encoded_word(email: str) -> str:
-    """Refuse RFC 2047 syntax, which a mail header decodes into another recipient."""
-    if "=?" in email:
-        raise ValueError('email must not contain "=?"')
-    return email
-
-
-RecipientEmail = Annotated[Email, AfterValidator(refuse_encoded_word)]
-LocationIds = Field(default_factory=list)
+    location_ids: LocationIds = Field(default_factory=list)
 
 
 class AdminCreate(RequestSchema):
