@@ -137,7 +137,9 @@ def validate_price(context: FillContext, expected_price_per_kg_minor: int) -> No
 
 
 def build_fill(context: FillContext, settings: Settings, actor: Actor, body: FillCreate) -> Fill:
+    """Return the unsaved fill. `record_fill` assigns its receipt number and account."""
     return Fill(
+        receipt_no="",
         client_key=body.client_key,
         gate_entry_id=context.gate_entry.id,
         vehicle_id=context.vehicle.id,
