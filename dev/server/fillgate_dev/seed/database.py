@@ -10,7 +10,7 @@ from fillgate.auth.passwords import hash_password
 from fillgate_dev.seed.accounts import add_accounts, add_ledger
 from fillgate_dev.seed.corrections import apply_corrections, plan_corrections
 from fillgate_dev.seed.dataset import Dataset
-from fillgate_dev.seed.fills import add_fill
+from fillgate_dev.seed.fills import add_fill, insert_daily_sales
 from fillgate_dev.seed.gate_entries import add_open_entries, add_rejected_entries, get_rejection_reason
 from fillgate_dev.seed.handovers import add_handovers
 from fillgate_dev.seed.stations import add_stations
@@ -45,6 +45,7 @@ async def seed_database(session: AsyncSession, now: datetime) -> None:
     corrections = plan_corrections(dataset, stations["IKJ"], fills)
     add_handovers(dataset, stations, fills, corrections)
     await insert_rows(session, dataset)
+    await insert_daily_sales(session)
 
     await apply_corrections(session, stations["IKJ"], corrections)
 

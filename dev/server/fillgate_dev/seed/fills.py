@@ -1,6 +1,8 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from sqlalchemy import func, insert, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.models import Role
@@ -8,8 +10,7 @@ from fillgate.audit.models import AuditAction
 from fillgate.audit.schemas import AuditDetails
 from fillgate.core.clock import get_business_date
 from fillgate.fills.amounts import calculate_amount_minor
-from fillgate.fills.daily_sales import update_daily_sales
-from fillgate.fills.models import Fill, PaymentType
+from fillgate.fills.models import DailySales, Fill, PaymentType
 from fillgate.fills.receipt_numbers import allocate_receipt_no
 from fillgate.gate.models import GateEntryState
 from fillgate_dev.seed.dataset import CURRENCY, Dataset
@@ -20,7 +21,7 @@ ACCOUNT_PAYMENT_PROBABILITY = 0.9
 
 
 async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fill:
-    """Add the gate entry and fill of `visit`. The receipt counter and the daily totals are written at once."""
+    """Add the gate entry and fill of `visit`."""
     random, vehicle, location = dataset.random, visit.vehicle.row, visit.station.location
     admitted_at = visit.at - timedelta(minutes=random.uniform(4, 15))
     gate_entry = add_gate_entry(dataset, visit, admitted_at, state=GateEntryState.FILLED)
@@ -54,7 +55,20 @@ async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fil
         filler_name=filler.name,
         account_name=account.name if account else None,
     )
-    await update_daily_sales(session, fill)
     details = AuditDetails(receipt_no=fill.receipt_no, amount_minor=fill.amount_minor, quantity_kg=quantity_kg)
     dataset.add_audit_row(AuditAction.FILL_CREATED, filler, fill.at, fill.id, fill.reg_number, location.id, details)
     return dataset.add_row(fill)
+
+
+async def insert_daily_sales(session: AsyncSession) -> None:
+    """Sum the inserted fills, none of which is void yet."""
+    keys = {
+        "business_date": col(Fill.business_date),
+        "location_id": col(Fill.location_id),
+        "arm_id": col(Fill.arm_id),
+        "filler_id": col(Fill.by_user),
+        "payment_type": col(Fill.payment_type),
+    }
+    sums = select(*keys.values(), func.count(), func.sum(Fill.quantity_kg), func.sum(Fill.amount_minor))
+    columns = [*keys, "fill_count", "quantity_kg", "amount_minor"]
+    await session.exec(insert(DailySales).from_select(columns, sums.group_by(*keys.values())))

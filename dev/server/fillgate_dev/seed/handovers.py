@@ -11,6 +11,7 @@ from fillgate_dev.seed.corrections import Correction
 from fillgate_dev.seed.dataset import HISTORY_DAY_COUNT, Dataset
 from fillgate_dev.seed.stations import Station
 
+# The Filler and the age in days of the one handover that stays short after corrections.
 SHORT_HANDOVER = ("Segun Akinola", 2)
 SHORTFALL_MINOR = 150_000
 SLIP_PROBABILITY = 0.15

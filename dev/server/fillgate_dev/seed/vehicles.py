@@ -104,24 +104,24 @@ def add_review_history(dataset: Dataset, admin: User, vehicle: SeedVehicle) -> N
     reviewed_at = row.submitted_at + timedelta(minutes=dataset.random.randint(10, 50))
     reason_details = AuditDetails(reason=profile.reason)
     row.status = profile.status
-
-    if profile.status is VehicleStatus.PENDING:
-        if profile.reason is not None:
-            record_change(dataset, row, AuditAction.VEHICLE_REJECTED, incharge, reviewed_at, reason_details)
-            resubmit_vehicle(dataset, vehicle, reviewed_at + timedelta(minutes=40))
+    if profile.status is VehicleStatus.PENDING and profile.reason is None:
         return
 
     row.reviewed_by, row.reviewed_at = incharge.id, reviewed_at
-    if profile.status is VehicleStatus.REJECTED:
-        row.reject_reason = profile.reason
+    if profile.status in {VehicleStatus.APPROVED, VehicleStatus.SUSPENDED}:
+        record_change(dataset, row, AuditAction.VEHICLE_APPROVED, incharge, reviewed_at)
+    else:
         record_change(dataset, row, AuditAction.VEHICLE_REJECTED, incharge, reviewed_at, reason_details)
-        return
 
-    record_change(dataset, row, AuditAction.VEHICLE_APPROVED, incharge, reviewed_at)
-    if profile.status is VehicleStatus.SUSPENDED:
-        row.suspend_reason = profile.reason
-        suspended_at = dataset.get_time(SUSPENSION_DAYS_AGO, 22.2)
-        record_change(dataset, row, AuditAction.VEHICLE_SUSPENDED, admin, suspended_at, reason_details)
+    match profile.status:
+        case VehicleStatus.PENDING:
+            resubmit_vehicle(dataset, vehicle, reviewed_at + timedelta(minutes=40))
+        case VehicleStatus.REJECTED:
+            row.reject_reason = profile.reason
+        case VehicleStatus.SUSPENDED:
+            row.suspend_reason = profile.reason
+            suspended_at = dataset.get_time(SUSPENSION_DAYS_AGO, 22.2)
+            record_change(dataset, row, AuditAction.VEHICLE_SUSPENDED, admin, suspended_at, reason_details)
 
 
 def resubmit_vehicle(dataset: Dataset, vehicle: SeedVehicle, at: datetime) -> None:
