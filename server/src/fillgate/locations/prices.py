@@ -1,7 +1,7 @@
 """A location's append-only price history."""
 
 from collections.abc import Collection
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression
@@ -102,7 +102,7 @@ def resolve_effective_from(requested_time: datetime | None) -> datetime:
     if requested_time <= now - EFFECTIVE_FROM_TOLERANCE:
         message = f"effectiveFrom={requested_time.isoformat()} is in the past"
         raise ValidationFailedError(message, field_errors={"effectiveFrom": message})
-    return max(requested_time, now).astimezone(UTC)
+    return max(requested_time, now)
 
 
 async def create_price(

@@ -1,10 +1,10 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AwareDatetime, Field
+from pydantic import MISSING
 
+from fillgate.audit.schemas import Instant
 from fillgate.core.fields import Name, PositiveAmountMinor, SearchText
 from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import RequestSchema, ResponseSchema
@@ -15,7 +15,7 @@ class PriceCreate(RequestSchema):
     """Without `effectiveFrom` the price takes effect immediately."""
 
     price_per_kg_minor: PositiveAmountMinor
-    effective_from: Annotated[AwareDatetime, Field(lt=datetime(3000, 1, 1, tzinfo=UTC))] | None = None
+    effective_from: Instant | None = None
 
 
 class PriceStatus(StrEnum):

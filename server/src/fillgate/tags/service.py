@@ -54,7 +54,7 @@ async def get_tag_batch(session: AsyncSession, batch_id: UUID) -> TagBatchDetail
 async def insert_tags(session: AsyncSession, tags: Sequence[QrTag]) -> int:
     """Insert the `tags` whose id and short code are not taken, and return their count."""
     statement = insert(QrTag).values([tag.model_dump() for tag in tags]).on_conflict_do_nothing()
-    return len((await session.scalars(statement.returning(col(QrTag.id)))).all())
+    return len((await session.exec(statement.returning(col(QrTag.id)))).all())
 
 
 async def create_tag_batch(session: AsyncSession, actor: Actor, body: TagBatchCreate) -> TagBatchDetail:
