@@ -2,7 +2,9 @@ import asyncio
 from datetime import UTC, datetime
 
 from fillgate.core.clock import get_business_date, get_current_time
-from fillgate.locations.models import ReceiptCounter
+from fillgate.core.database import lock_row
+from fillgate.locations.models import Location, ReceiptCounter
+from tests.support.locks import wait_until_blocking
 
 
 async def test_concurrent_first_fills_of_the_day_get_gapless_numbers(factory, filler_client):
@@ -32,3 +34,14 @@ async def test_sequence_grows_a_digit_after_9999(factory, location, create_recei
     await factory.save_row(ReceiptCounter(location_id=location.id, business_date=business_date, last_sequence=9999))
 
     assert (await create_receipt())["receiptNo"] == f"IKJ-{business_date:%Y%m%d}-10000"
+
+
+async def test_first_receipt_uses_a_concurrently_changed_location_code(factory, location, filler_client):
+    body = await factory.build_fill_request()
+
+    async with factory.session_factory.begin() as session:
+        (await lock_row(session, Location, location.id)).code = "NEW"
+        fill_task = asyncio.create_task(filler_client.post("/fills", json=body))
+        await wait_until_blocking(session)
+
+    assert (await fill_task).json()["receiptNo"].startswith("NEW-")

@@ -1,21 +1,9 @@
 import asyncio
 from datetime import UTC, datetime
 
-from sqlalchemy import text
-
 from fillgate.core.database import lock_row
 from fillgate.fills.models import Fill
-
-BLOCKED_LOCK_QUERY = text(
-    "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
-
-
-async def wait_until_blocking(session):
-    """Return when another connection waits for a lock that `session` holds."""
-    async with asyncio.timeout(30):
-        while (await session.exec(BLOCKED_LOCK_QUERY)).first() is None:
-            pass
+from tests.support.locks import wait_until_blocking
 
 
 async def test_replacement_and_original_link_to_each_other(create_receipt, post_void):

@@ -4,7 +4,7 @@ import re
 from collections.abc import Callable
 from datetime import UTC, datetime, time, timedelta
 
-from sqlalchemy import ColumnElement, Text, any_, null
+from sqlalchemy import ColumnElement, Text, literal, null, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -66,8 +66,8 @@ async def search_fills(
     planner cannot tell them apart, so a bounded window is read first, and the index only if it yields no full page.
     """
 
-    async def fetch_fills(*conditions: ColumnElement[bool]) -> Page[ItemT]:
-        statement = select(Fill).where(*conditions)
+    async def fetch_fills(page_condition: ColumnElement[bool]) -> Page[ItemT]:
+        statement = select(Fill).where(page_condition)
         return await fetch_page(
             session, statement, query, table=Fill, sort_field="at", descending=True, build_item=build_item
         )
@@ -78,24 +78,31 @@ async def search_fills(
     if not SEARCH_TERM_PATTERN.fullmatch(term):
         return Page(items=[], next_cursor=None)
 
-    page = await fetch_fills(condition, build_window_filter(condition, query), func.strpos(Fill.search_key, term) > 0)
+    if query.cursor is not None:
+        # The subqueries have their own LIMIT, so they must also start at the cursor.
+        condition &= tuple_(col(Fill.at), col(Fill.id)) < tuple_(*map(literal, decode_cursor(query.cursor, datetime)))
+    page = await fetch_fills(build_window_search(condition, term))
     if page.next_cursor is not None:
         return page
-    # The array is computed before the outer query, whose ORDER BY and LIMIT therefore cannot change its plan.
-    matching_ids = func.array(select(Fill.id).where(condition, build_indexed_term_filter(term)).scalar_subquery())
-    return await fetch_fills(col(Fill.id) == any_(matching_ids))
+    return await fetch_fills(build_index_search(condition, term, row_count=query.limit + 1))
 
 
-def build_window_filter(condition: ColumnElement[bool], query: PageQuery) -> ColumnElement[bool]:
-    """Limit a page to the next `SEARCH_WINDOW_ROW_COUNT` fills that meet `condition`."""
-    window = select(Fill.at).where(condition).order_by(col(Fill.at).desc()).limit(SEARCH_WINDOW_ROW_COUNT)
-    if query.cursor is not None:
-        cursor_time, _ = decode_cursor(query.cursor, datetime)
-        window = window.where(col(Fill.at) <= cursor_time)
-    return col(Fill.at) >= select(func.min(window.subquery().c.at)).scalar_subquery()
+def build_window_search(condition: ColumnElement[bool], term: str) -> ColumnElement[bool]:
+    """Match `term` among the newest `SEARCH_WINDOW_ROW_COUNT` fills that meet `condition`."""
+    window = select(Fill.at).where(condition).order_by(col(Fill.at).desc()).limit(SEARCH_WINDOW_ROW_COUNT).subquery()
+    start_time = select(func.min(window.c.at)).scalar_subquery()
+    # Unlike LIKE, strpos cannot use the trigram index.
+    return and_(condition, col(Fill.at) >= start_time, func.strpos(Fill.search_key, term) > 0)
 
 
-def build_indexed_term_filter(term: str) -> ColumnElement[bool]:
+def build_index_search(condition: ColumnElement[bool], term: str, *, row_count: int) -> ColumnElement[bool]:
+    """Match the newest `row_count` fills that contain `term` and meet `condition`."""
+    # MATERIALIZED stops the planner from serving ORDER BY with a scan of all fills in time order.
+    matches = select(Fill.id, Fill.at).where(condition, build_term_filter(term)).cte().prefix_with("MATERIALIZED")
+    return col(Fill.id).in_(select(matches.c.id).order_by(matches.c.at.desc(), matches.c.id.desc()).limit(row_count))
+
+
+def build_term_filter(term: str) -> ColumnElement[bool]:
     """Match the alphanumeric `term` in `search_key` with an operator that a GIN index serves."""
     if len(term) == 1:
         return func.string_to_array(Fill.search_key, null(), type_=ARRAY(Text)).contains([term])

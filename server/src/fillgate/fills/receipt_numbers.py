@@ -18,4 +18,8 @@ async def allocate_receipt_no(session: AsyncSession, location: Location, busines
     """Return the next number. The counter row stays locked until commit, so a rollback leaves no gap."""
     values = {"location_id": location.id, "business_date": business_date, "last_sequence": 1}
     sequence = (await session.exec(INCREMENT_STATEMENT, params=values)).scalar_one()
+    return format_receipt_no(location, business_date, sequence)
+
+
+def format_receipt_no(location: Location, business_date: date, sequence: int) -> str:
     return f"{location.code}-{business_date:%Y%m%d}-{sequence:04}"

@@ -11,6 +11,7 @@ from fillgate.audit.schemas import AuditDetails
 from fillgate.audit.service import record_audit
 from fillgate.core.database import flush_changes
 from fillgate.core.errors import ClientKeyReusedError
+from fillgate.core.events import Entity, publish_event
 from fillgate.fills.daily_sales import update_daily_sales
 from fillgate.fills.models import Fill
 from fillgate.fills.payments import calculate_balance_change
@@ -56,3 +57,6 @@ def record_fill_audit(
             receipt_no=fill.receipt_no, amount_minor=fill.amount_minor, quantity_kg=fill.quantity_kg, reason=reason
         ),
     )
+    if fill.account_id is not None:
+        # The fill's event reaches only its location, but every location shows the account's funds.
+        publish_event(session, Entity.ACCOUNT, None)

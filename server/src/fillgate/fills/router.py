@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from fillgate.access.dependencies import AdminOrInchargeActor, FillerActor, ReceiptReaderActor
-from fillgate.core.csv_export import CsvResponse
+from fillgate.core.csv_export import CSV_RESPONSES, CsvResponse
 from fillgate.core.database import SessionDep
 from fillgate.core.pagination import Page
 from fillgate.core.settings import SettingsDep
@@ -44,7 +44,7 @@ async def list_receipts(
     return await history.list_receipts(session, actor, query)
 
 
-@router.get("/receipts.csv", response_class=CsvResponse)
+@router.get("/receipts.csv", response_class=CsvResponse, responses=CSV_RESPONSES)
 async def export_receipts(
     request: Request, settings: SettingsDep, actor: ReceiptReaderActor, query: Annotated[ReceiptExportQuery, Query()]
 ) -> CsvResponse:

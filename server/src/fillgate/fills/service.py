@@ -21,9 +21,10 @@ from fillgate.fills.recording import record_fill, record_fill_audit
 from fillgate.fills.schemas import FillCreate
 from fillgate.gate.errors import GateEntryNotOpenError, VehicleNotApprovedError
 from fillgate.gate.models import GateEntry, GateEntryState
-from fillgate.locations.errors import ArmInactiveError, ArmLocationMismatchError, LocationInactiveError
+from fillgate.locations.errors import ArmInactiveError, ArmLocationMismatchError
 from fillgate.locations.models import Arm, Dispenser, Location
 from fillgate.locations.prices import select_price_per_kg
+from fillgate.locations.service import require_active_location
 from fillgate.vehicles.models import Vehicle, VehicleStatus
 
 CONTEXT_STATEMENT = (
@@ -40,13 +41,16 @@ CONTEXT_STATEMENT = (
     .join(Arm, col(Arm.id) == bindparam("arm_id"))
     .join(Dispenser, col(Dispenser.id) == Arm.dispenser_id)
     .where(GateEntry.id == bindparam("gate_entry_id"))
-    .with_for_update(of=GateEntry, key_share=True)
+    .with_for_update(of=[Location, GateEntry], key_share=True)
 )
 
 
 @dataclass(frozen=True)
 class FillContext:
-    """The rows that decide a fill at the instant `at`. `gate_entry` is locked."""
+    """The rows that decide a fill at the instant `at`.
+
+    `gate_entry` is locked against a second fill, and `location` against a change of its code.
+    """
 
     gate_entry: GateEntry
     vehicle: Vehicle
@@ -67,7 +71,7 @@ async def create_fill(session: AsyncSession, settings: Settings, actor: Actor, b
         context = await lock_fill_context(session, body)
         actor.require_location(context.location.id)
         validate_admission(context)
-        validate_arm(context)
+        validate_arm(context.arm, context.dispenser, context.location)
         validate_quantity(body.quantity_kg, context.vehicle.cylinder_kg)
         validate_price(context, body.expected_price_per_kg_minor)
         fill = build_fill(context, settings, actor, body)
@@ -113,18 +117,18 @@ def validate_admission(context: FillContext) -> None:
     state = context.gate_entry.get_state(context.at)
     if state != GateEntryState.OPEN:
         raise GateEntryNotOpenError(f"gateEntryId={context.gate_entry.id} has state={state}")
-    if not context.location.active:
-        raise LocationInactiveError(f"locationId={context.location.id} is inactive")
     # No other status blocks the fill, because the gas may already be dispensed.
     if context.vehicle.status == VehicleStatus.SUSPENDED:
         raise VehicleNotApprovedError(f"vehicleId={context.vehicle.id} is suspended")
 
 
-def validate_arm(context: FillContext) -> None:
-    if context.dispenser.location_id != context.location.id:
-        raise ArmLocationMismatchError(f"armId={context.arm.id} is not at locationId={context.location.id}")
-    if not context.arm.active:
-        raise ArmInactiveError(f"armId={context.arm.id} is inactive")
+def validate_arm(arm: Arm, dispenser: Dispenser, location: Location) -> None:
+    """Require an active `arm` whose `dispenser` is at `location`, which must be active too."""
+    if dispenser.location_id != location.id:
+        raise ArmLocationMismatchError(f"armId={arm.id} does not belong to locationId={location.id}")
+    require_active_location(location)
+    if not arm.active:
+        raise ArmInactiveError(f"armId={arm.id} is inactive")
 
 
 def validate_price(context: FillContext, expected_price_per_kg_minor: int) -> None:
