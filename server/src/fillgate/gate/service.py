@@ -25,8 +25,8 @@ from fillgate.gate.errors import (
 from fillgate.gate.models import HAS_STORED_OPEN_STATE, GateDecision, GateEntry, GateEntryState
 from fillgate.gate.queries import SUMMARY_STATEMENT, build_summary
 from fillgate.gate.schemas import GateEntryCreate, GateEntrySummary
-from fillgate.locations.errors import LocationInactiveError
 from fillgate.locations.models import Location
+from fillgate.locations.service import require_active_location
 from fillgate.vehicles.models import Vehicle
 
 # Built once because every decision runs them.
@@ -59,8 +59,7 @@ async def create_gate_entry(
     vehicle, location, previous_entry, is_client_key_used = row
     if is_client_key_used and (replay := await find_replay(session, actor, body)):
         return replay, True
-    if not location.active:
-        raise LocationInactiveError(f"location_id={location.id} is inactive")
+    require_active_location(location)
 
     is_allowed = body.decision is GateDecision.ALLOWED
     entry = GateEntry(**body.model_dump(), by_user=actor.id, state=GateEntryState.OPEN if is_allowed else None)

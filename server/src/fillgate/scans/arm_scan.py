@@ -7,9 +7,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fillgate.access.actor import Actor
 from fillgate.core.clock import get_current_time
 from fillgate.core.scan_codes import CodeKind, UnrecognisedCodeError, parse_scanned_code
-from fillgate.locations.errors import ArmInactiveError, ArmLocationMismatchError, LocationInactiveError
+from fillgate.locations.errors import ArmInactiveError, ArmLocationMismatchError
 from fillgate.locations.models import Arm, Dispenser, Location
 from fillgate.locations.prices import select_price_per_kg
+from fillgate.locations.service import require_active_location
 from fillgate.scans.schemas import ArmScan, ArmScanQuery
 
 ARM_STATEMENT = (
@@ -29,8 +30,7 @@ async def scan_arm(session: AsyncSession, actor: Actor, query: ArmScanQuery) -> 
     arm, dispenser, location, price_per_kg_minor = row
     if location.id != query.location_id:
         raise ArmLocationMismatchError(f"arm_id={arm.id} does not belong to location_id={query.location_id}")
-    if not location.active:
-        raise LocationInactiveError(f"location_id={location.id} is inactive")
+    require_active_location(location)
     if not arm.active:
         raise ArmInactiveError(f"arm_id={arm.id} is inactive")
     return ArmScan(id=arm.id, label=arm.label, dispenser_label=dispenser.label, price_per_kg_minor=price_per_kg_minor)
