@@ -10,8 +10,8 @@ from fillgate.auth.passwords import hash_password
 from fillgate_dev.seed.accounts import add_accounts, add_ledger
 from fillgate_dev.seed.corrections import apply_corrections, plan_corrections
 from fillgate_dev.seed.dataset import Dataset
-from fillgate_dev.seed.fills import add_fill, insert_daily_sales
-from fillgate_dev.seed.gate_entries import add_open_entries, add_rejected_entries, get_rejection_reason
+from fillgate_dev.seed.fills import add_fills, insert_daily_sales
+from fillgate_dev.seed.gate_entries import add_open_entries, add_rejected_entries
 from fillgate_dev.seed.handovers import add_handovers
 from fillgate_dev.seed.stations import add_stations
 from fillgate_dev.seed.users import LOGIN_PASSWORD, add_admin, add_staff
@@ -34,10 +34,9 @@ async def seed_database(session: AsyncSession, now: datetime) -> None:
     add_staff(dataset, admin, stations)
     accounts = add_accounts(dataset, admin)
     vehicles = add_vehicles(dataset, admin, stations, accounts)
-    await insert_rows(session, dataset)
 
     visits = plan_visits(dataset, stations, vehicles)
-    fills = [await add_fill(session, dataset, visit) for visit in visits if not get_rejection_reason(dataset, visit)]
+    fills = add_fills(dataset, visits)
     add_rejected_entries(dataset, visits)
     add_open_entries(dataset, vehicles)
     for account in accounts.values():
@@ -51,7 +50,7 @@ async def seed_database(session: AsyncSession, now: datetime) -> None:
 
 
 async def insert_rows(session: AsyncSession, dataset: Dataset) -> None:
-    """Insert the rows collected since the last call, referenced tables first."""
+    """Insert the rows of `dataset`, referenced tables first."""
     for table in SQLModel.metadata.sorted_tables:
-        session.add_all(dataset.rows_by_table.pop(table.name, []))
+        session.add_all(dataset.rows_by_table[table.name])
         await session.flush()

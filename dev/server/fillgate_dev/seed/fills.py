@@ -1,5 +1,6 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy import func, insert, select
 from sqlmodel import col
@@ -11,17 +12,34 @@ from fillgate.audit.schemas import AuditDetails
 from fillgate.core.clock import get_business_date
 from fillgate.fills.amounts import calculate_amount_minor
 from fillgate.fills.models import DailySales, Fill, PaymentType
-from fillgate.fills.receipt_numbers import allocate_receipt_no
+from fillgate.fills.receipt_numbers import format_receipt_no
 from fillgate.gate.models import GateEntryState
+from fillgate.locations.models import ReceiptCounter
 from fillgate_dev.seed.dataset import CURRENCY, Dataset
-from fillgate_dev.seed.gate_entries import add_gate_entry
+from fillgate_dev.seed.gate_entries import add_gate_entry, get_rejection_reason
 from fillgate_dev.seed.visits import Visit
 
 ACCOUNT_PAYMENT_PROBABILITY = 0.9
 
 
-async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fill:
-    """Add the gate entry and fill of `visit`."""
+def add_fills(dataset: Dataset, visits: list[Visit]) -> list[Fill]:
+    """Add a fill for each of the time-ordered `visits` that the gate allows."""
+    counters: dict[tuple[UUID, date], ReceiptCounter] = {}
+    fills = []
+    for visit in visits:
+        if get_rejection_reason(dataset, visit) is not None:
+            continue
+        location = visit.station.location
+        business_date = get_business_date(visit.at, location.time_zone)
+        if (location.id, business_date) not in counters:
+            counter = ReceiptCounter(location_id=location.id, business_date=business_date, last_sequence=0)
+            counters[location.id, business_date] = dataset.add_row(counter)
+        fills.append(add_fill(dataset, visit, counters[location.id, business_date]))
+    return fills
+
+
+def add_fill(dataset: Dataset, visit: Visit, counter: ReceiptCounter) -> Fill:
+    counter.last_sequence += 1
     random, vehicle, location = dataset.random, visit.vehicle.row, visit.station.location
     admitted_at = visit.at - timedelta(minutes=random.uniform(4, 15))
     gate_entry = add_gate_entry(dataset, visit, admitted_at, state=GateEntryState.FILLED)
@@ -30,7 +48,6 @@ async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fil
     account = visit.vehicle.account if random.random() < ACCOUNT_PAYMENT_PROBABILITY else None
     quantity_kg = round(vehicle.cylinder_kg * Decimal(random.randint(450, 950)) / 1000, 2)
     price_per_kg_minor = visit.station.get_price_per_kg_minor(visit.at)
-    business_date = get_business_date(visit.at, location.time_zone)
     fill = Fill(
         client_key=dataset.generate_uuid(),
         gate_entry_id=gate_entry.id,
@@ -42,8 +59,8 @@ async def add_fill(session: AsyncSession, dataset: Dataset, visit: Visit) -> Fil
         amount_minor=calculate_amount_minor(quantity_kg, price_per_kg_minor),
         payment_type=PaymentType(account.kind) if account else PaymentType.CASH,
         account_id=account.id if account else None,
-        receipt_no=await allocate_receipt_no(session, location, business_date),
-        business_date=business_date,
+        receipt_no=format_receipt_no(location, counter.business_date, counter.last_sequence),
+        business_date=counter.business_date,
         by_user=filler.id,
         at=visit.at,
         location_name=location.name,

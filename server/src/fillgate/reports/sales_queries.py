@@ -55,8 +55,10 @@ def build_fill_filter(locations: Sequence[Location], business_date: date) -> Col
 
 
 def build_daily_sales_filter(locations: Sequence[Location], start_date: date, end_date: date) -> ColumnElement[bool]:
+    # A subquery is hashed once, whereas a prepared plan searches a parameter list again for each row.
+    location_ids = select(Location.id).where(col(Location.id).in_([location.id for location in locations]))
     return and_(
-        col(DailySales.location_id).in_([location.id for location in locations]),
+        col(DailySales.location_id).in_(location_ids),
         col(DailySales.business_date).between(start_date, end_date),
     )
 
