@@ -12,6 +12,7 @@ from fillgate.access.service import create_user_session
 from fillgate.accounts.models import AccountEntry, CustomerAccount
 from fillgate.core.clock import get_business_date, get_current_time
 from fillgate.fills.amounts import calculate_amount_minor
+from fillgate.fills.daily_sales import update_daily_sales
 from fillgate.fills.models import Fill
 from fillgate.gate.models import GateEntry
 from fillgate.locations.models import Arm, Dispenser, Location, Price, ReceiptCounter
@@ -194,6 +195,9 @@ class Factory:
             "filler_name": filler.name,
         }
         fill = await self.save_row(Fill(**defaults | values))
+        if fill.voided_at is None:
+            async with self.session_factory.begin() as session:
+                await update_daily_sales(session, fill)
         if account is None:
             return fill
         change_minor = fill.amount_minor if account.kind == "credit" else -fill.amount_minor

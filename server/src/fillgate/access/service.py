@@ -66,6 +66,8 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     now = get_current_time()
     if now - last_used_at > LAST_USED_RESOLUTION:
         await session.exec(update(UserSession).where(col(UserSession.id) == claims.session_id).values(last_used_at=now))
+        # Committed ahead of the request's own work, which would otherwise hold this row lock out of order.
+        await session.commit()
     return Actor(user_id, name, role, frozenset(location_ids), access_version, claims.session_id)
 
 

@@ -40,7 +40,7 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Yield the request's session. This is the only function that commits a request."""
+    """Yield the request's session. This is the only function that commits a request's changes."""
     async with request.app.state.session_factory() as session:
         try:
             yield session
