@@ -1,0 +1,32 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import * as Linking from 'expo-linking'
+
+import { env } from '@/config/env'
+import type { Device } from '@/device/Device'
+
+import { createCrashReporter } from './crashReporter'
+import DatePicker from './DatePicker'
+import { playHaptics } from './haptics'
+import { photos } from './photos'
+import { scanner } from './scanner'
+import { sharing } from './sharing'
+import { tokenStorage } from './tokenStorage'
+
+export const nativeDevice: Device = {
+  apiUrl: env.apiUrl,
+  scanner,
+  tokenStorage,
+  photos,
+  sharing,
+  crashReporter: createCrashReporter(env.sentryDsn),
+  DatePicker,
+  playHaptics,
+  keepScreenAwake: () => {
+    void activateKeepAwakeAsync()
+    return () => void deactivateKeepAwake()
+  },
+  openSettings: () => Linking.openSettings(),
+  dialPhone: async (phoneNumber) => {
+    await Linking.openURL(`tel:${phoneNumber}`)
+  },
+}

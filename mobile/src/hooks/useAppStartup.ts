@@ -1,0 +1,30 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { loadAsync } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { useEffect, useState } from 'react'
+
+import type { Device } from '@/device/Device'
+import { configureApiClient } from '@/services/axiosInstance'
+import { restoreSession, subscribeToSession } from '@/services/SessionService'
+import { fontAssets } from '@/theme/typography'
+
+void SplashScreen.preventAutoHideAsync()
+
+/** Loads the fonts and the stored session behind the splash screen. Returns true once the app can render. */
+export const useAppStartup = (device: Device): boolean => {
+  const [isReady, setIsReady] = useState(false)
+
+  useEffect(() => {
+    configureApiClient(device.apiUrl)
+    const unsubscribe = subscribeToSession(device)
+    void Promise.all([loadAsync({ ...fontAssets, ...MaterialCommunityIcons.font }), restoreSession(device)])
+      .catch(device.crashReporter.reportError)
+      .then(() => {
+        setIsReady(true)
+        SplashScreen.hide()
+      })
+    return unsubscribe
+  }, [device])
+
+  return isReady
+}

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+
+import { setOffline } from '@/stores/connectionStore'
+
+// The reachability probe would contact a third-party host.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+/** Makes visible queries refetch when the network returns or the app enters the foreground. */
+export const useConnectionMonitor = (): void => {
+  useEffect(
+    () =>
+      NetInfo.addEventListener(({ isConnected }) => {
+        onlineManager.setOnline(isConnected !== false)
+        if (isConnected === false) {
+          setOffline(true)
+        }
+      }),
+    [],
+  )
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
+    return () => subscription.remove()
+  }, [])
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react'
+
+/** Returns the time in epoch milliseconds and re-renders every `intervalMs`, for ages and countdowns. */
+export const useCurrentTime = (intervalMs = 30_000): number => {
+  const [now, setNow] = useState(Date.now)
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), intervalMs)
+    return () => clearInterval(timer)
+  }, [intervalMs])
+
+  return now
+}

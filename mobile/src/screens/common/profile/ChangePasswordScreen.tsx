@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react'
+
+import Screen from '@/components/Screen'
+
+// PLACEHOLDER
+const ChangePasswordScreen = (): ReactNode => <Screen title="ChangePassword" />
+
+export default ChangePasswordScreen

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react'
+
+import Screen from '@/components/Screen'
+
+// PLACEHOLDER
+const QueueScanScreen = (): ReactNode => <Screen title="QueueScan" />
+
+export default QueueScanScreen

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react'
+
+import Screen from '@/components/Screen'
+
+// PLACEHOLDER
+const RegistrationFormScreen = (): ReactNode => <Screen title="RegistrationForm" />
+
+export default RegistrationFormScreen

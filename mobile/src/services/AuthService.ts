@@ -1,0 +1,4 @@
+import * as api from './generated'
+
+export const signInWithPassword = async (body: api.LoginRequest): Promise<api.SignInResult> =>
+  (await api.signInWithPassword({ body })).data

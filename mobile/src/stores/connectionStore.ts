@@ -1,0 +1,14 @@
+import { create } from 'zustand'
+
+interface ConnectionState {
+  /** True from the loss of the network or an unanswered request, until the server next answers. */
+  isOffline: boolean
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({ isOffline: false }))
+
+export const setOffline = (isOffline: boolean): void => {
+  useConnectionStore.setState({ isOffline })
+}
+
+export const useIsOffline = (): boolean => useConnectionStore((state) => state.isOffline)
