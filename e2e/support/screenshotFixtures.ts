@@ -1,0 +1,69 @@
+import path from 'node:path'
+
+import { AxeBuilder } from '@axe-core/playwright'
+import type { Page } from '@playwright/test'
+
+import { test as baseTest, expect } from './fixtures'
+import { getApiUrl, PROJECT_DIRECTORY, SCREENSHOT_BACKEND } from './servers'
+
+// Light comes last, because the test continues in it.
+const VARIANTS = [
+  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 }, isAudited: false },
+  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, isAudited: true },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
+] as const
+
+const ACCESSIBILITY_RULES = [
+  'color-contrast',
+  'button-name',
+  'label',
+  'image-alt',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'aria-dialog-name',
+]
+
+/** Saves the page once two consecutive frames are identical, which means that its animations have ended. */
+const saveStableScreenshot = async (page: Page, filePath: string): Promise<void> => {
+  let previousImage: Buffer = Buffer.alloc(0)
+  const isImageUnchanged = async (): Promise<boolean> => {
+    const image = await page.screenshot({ path: filePath, animations: 'disabled', style: 'select { opacity: 0 }' })
+    const isUnchanged = image.equals(previousImage)
+    previousImage = image
+    return isUnchanged
+  }
+  await expect.poll(isImageUnchanged, { intervals: [200] }).toBe(true)
+}
+
+const listAccessibilityViolations = async (page: Page): Promise<string[]> => {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze()
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  )
+}
+
+interface ScreenshotFixtures {
+  /** Writes `screenshots/<variant>/<name>.png` for each variant, and checks control names and contrast. */
+  captureScreen: (name: string) => Promise<void>
+}
+
+export const test = baseTest.extend<ScreenshotFixtures>({
+  apiUrl: getApiUrl(SCREENSHOT_BACKEND),
+
+  captureScreen: async ({ page }, provide) => {
+    await provide(async (name) => {
+      for (const variant of VARIANTS) {
+        await page.setViewportSize(variant.viewport)
+        await page.emulateMedia({ colorScheme: variant.colorScheme })
+        await saveStableScreenshot(page, path.join(PROJECT_DIRECTORY, 'screenshots', variant.name, `${name}.png`))
+        if (variant.isAudited) {
+          expect.soft(await listAccessibilityViolations(page), `${name} (${variant.name})`).toEqual([])
+        }
+      }
+    })
+  },
+})
+
+export { expect }
