@@ -18,6 +18,7 @@ export const common = {
   reload: 'Reload',
   retry: 'Retry',
   save: 'Save',
+  shareError: 'Couldn’t share or print. Check your connection and try again.',
   tryAgain: 'Try again',
   openMenu: 'Open menu',
   profile: 'Profile',
