@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
+import { useCurrency } from '@/hooks/useSession'
+import { t } from '@/lang/i18n'
+import type { AuditLogEntry } from '@/services/generated'
+import { spacing } from '@/theme/layout'
+import { formatAuditAmount, formatAuditSentence } from '@/utils/auditEntries'
+import { formatRecentTime } from '@/utils/dates'
+import { capitalizeText, joinDetails } from '@/utils/text'
+
+import AuditIcon from './AuditIcon'
+import FieldChangeLine from './FieldChangeLine'
+
+interface AuditRowProps {
+  entry: AuditLogEntry
+  /** Replaces the day and time, in a list that has day headings. */
+  caption?: string
+  onPress?: () => void
+}
+
+const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
+  const { changes, reason, receiptNo } = entry.details
+  const amountText = formatAuditAmount(entry, useCurrency())
+
+  const content = (
+    <View style={styles.row}>
+      <AuditIcon entry={entry} />
+      <View style={styles.body}>
+        <Text weight="medium" style={styles.sentence}>
+          {formatAuditSentence(entry)}
+        </Text>
+        {amountText !== null && <Text variant="label">{amountText}</Text>}
+        {changes.map((change) => (
+          <FieldChangeLine key={change.field} action={entry.action} change={change} />
+        ))}
+        {reason ? <Text variant="secondary">{t('audit.reason', { reason })}</Text> : null}
+        <Text variant="small" color="textMuted">
+          {joinDetails(caption ?? capitalizeText(formatRecentTime(entry.at, entry.timeZone)), receiptNo)}
+        </Text>
+      </View>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="textMuted" />
+        </View>
+      )}
+    </View>
+  )
+
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : <View accessible>{content}</View>
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
+  body: { flex: 1, gap: 2 },
+  sentence: { fontSize: 15, lineHeight: 20 },
+  chevron: { alignSelf: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
+})
+
+export default AuditRow
