@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Avatar from '@/components/Avatar'
+import Card from '@/components/Card'
+import Text from '@/components/Text'
+import type { UserSummary } from '@/services/generated'
+import { layout, spacing } from '@/theme/layout'
+
+interface IdentityCardProps extends PropsWithChildren {
+  user: Pick<UserSummary, 'name' | 'email'>
+}
+
+/** The children are status pills. */
+const IdentityCard = ({ user, children }: IdentityCardProps): ReactNode => (
+  <Card style={styles.card}>
+    <Avatar name={user.name} variant="large" />
+    <View style={layout.fill}>
+      <Text variant="header" weight="bold">
+        {user.name}
+      </Text>
+      <Text selectable variant="secondary" color="textMuted">
+        {user.email}
+      </Text>
+      {children ? <View style={styles.pills}>{children}</View> : null}
+    </View>
+  </Card>
+)
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+})
+
+export default IdentityCard
