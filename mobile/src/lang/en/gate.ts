@@ -2,7 +2,7 @@ export const gate = {
   title: 'Gate',
   allow: 'Allow',
   reject: 'Reject',
-  scanNext: 'Scan next vehicle',
+  scanNext: 'Scan next',
   offlineScan: 'Offline · last checked %{age}',
   offlineCamera: 'Offline · only tags scanned before can be shown',
   testDueSoon: 'Cylinder test due %{date}. Remind the driver.',
@@ -14,8 +14,15 @@ export const gate = {
     test_overdue: { title: 'Cylinder test overdue', instruction: 'Do not let this vehicle in' },
     not_approved: { title: 'No longer approved', instruction: 'Do not let this vehicle in' },
     already_inside: { title: 'Already inside.', instruction: 'It was let in and has not been filled' },
-    unregistered: { title: 'Tag not registered.', instruction: 'Send the driver to register the vehicle.' },
-    tag_replaced: { title: 'This tag was replaced.', instruction: 'Ask the driver for the vehicle’s new tag.' },
+    unregistered: { title: 'Tag not registered.', instruction: 'Do not let this vehicle in' },
+    tag_replaced: { title: 'This tag was replaced.', instruction: 'It no longer works' },
+  },
+  unlinkedTag: {
+    unused: { title: 'No vehicle has this tag', message: 'Send the driver to register the vehicle first.' },
+    replaced: {
+      title: 'Ask for the new tag',
+      message: 'Scan the tag that replaced this one. Without it, do not let the vehicle in.',
+    },
   },
   details: {
     type: 'Type',

@@ -1,0 +1,27 @@
+import * as GateService from '@/services/GateService'
+import type { GateEntryCreate, GateEntryPage, GateEntrySummary } from '@/services/generated'
+
+import { type ApiMutation, useApiMutation } from './useApiMutation'
+import { type IdempotentMutation, useIdempotentMutation } from './useIdempotentMutation'
+import { type PagedQuery, usePagedQuery } from './usePagedQuery'
+
+export const useTodayGateEntries = (locationId: string): PagedQuery<GateEntryPage> =>
+  usePagedQuery({
+    queryKey: ['gateEntries', 'today', locationId],
+    fetchPage: (cursor) => GateService.listGateEntries({ locationId, today: true, cursor }),
+    isPersisted: true,
+  })
+
+export type GateDecisionInput = Pick<GateEntryCreate, 'decision' | 'reason'>
+
+export const useCreateGateEntry = (
+  vehicleId: string,
+  locationId: string,
+): IdempotentMutation<GateEntrySummary, GateDecisionInput> =>
+  useIdempotentMutation(
+    (input, clientKey) => GateService.createGateEntry({ ...input, vehicleId, locationId, clientKey }),
+    ['gate_entry'],
+  )
+
+export const useCloseGateEntry = (): ApiMutation<GateEntrySummary, string> =>
+  useApiMutation(GateService.closeGateEntry, ['gate_entry'])
