@@ -1,3 +1,4 @@
+import { ApiError } from './ApiError'
 import * as api from './generated'
 
 export const listAccounts = async (query: api.ListAccountsData['query']): Promise<api.AccountPage> =>
@@ -33,3 +34,7 @@ export const getStatementCsvRoute = (
   path: { account_id: accountId },
   query,
 })
+
+/** The JSON statement refuses `endDate` when the period has too many entries. The CSV has no such limit. */
+export const isStatementTooLarge = (error: unknown): boolean =>
+  error instanceof ApiError && error.invalidFields.includes('endDate')

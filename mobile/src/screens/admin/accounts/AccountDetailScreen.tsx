@@ -1,8 +1,68 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
+import Chip from '@/components/Chip'
+import ChipRow from '@/components/ChipRow'
+import QueryView from '@/components/QueryView'
 import Screen from '@/components/Screen'
+import { useAccount } from '@/hooks/useAccounts'
+import { t } from '@/lang/i18n'
+import type { StackScreenProps } from '@/navigation/routes'
+import { formatNumber } from '@/utils/quantity'
 
-// PLACEHOLDER
-const AccountDetailScreen = (): ReactNode => <Screen title="AccountDetail" />
+import AccountLedger from './AccountLedger'
+import AccountVehicles from './AccountVehicles'
+import BalanceCard from './BalanceCard'
+
+const AccountDetailScreen = ({ navigation, route }: StackScreenProps<'AccountDetail'>): ReactNode => {
+  const query = useAccount(route.params.accountId)
+  const [tab, setTab] = useState<'ledger' | 'vehicles'>('ledger')
+  const account = query.data
+
+  // `QueryView` supplies only the loading and error states here, because each tab's list has the offline banner.
+  if (!account) {
+    return (
+      <Screen title={t('accounts.title')}>
+        <QueryView query={query} errorTitle={t('accounts.detailLoadError')}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    )
+  }
+
+  const TabContent = tab === 'ledger' ? AccountLedger : AccountVehicles
+  const openForm = (): void => navigation.navigate('AccountForm', route.params)
+
+  return (
+    <Screen
+      title={account.name}
+      subtitle={t(`accounts.kinds.${account.kind}`)}
+      action={{ icon: 'pencil-outline', label: t('accounts.form.editTitle'), onPress: openForm }}
+    >
+      <TabContent
+        account={account}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <BalanceCard account={account} />
+            <ChipRow wraps>
+              <Chip
+                role="radio"
+                label={t('accounts.ledger.tab')}
+                isSelected={tab === 'ledger'}
+                onPress={() => setTab('ledger')}
+              />
+              <Chip
+                role="radio"
+                label={t('accounts.vehicles.tab', { number: formatNumber(account.vehicleCount) })}
+                isSelected={tab === 'vehicles'}
+                onPress={() => setTab('vehicles')}
+              />
+            </ChipRow>
+          </>
+        }
+      />
+    </Screen>
+  )
+}
 
 export default AccountDetailScreen
