@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
 import type {
   CountVehiclesData,
@@ -10,6 +10,7 @@ import type {
 import { PERSISTED_QUERY } from '@/services/queryPersistence'
 import * as VehicleService from '@/services/VehicleService'
 
+import { type ApiMutation, useApiMutation } from './useApiMutation'
 import { type PagedQuery, usePagedQuery } from './usePagedQuery'
 
 export const useVehicleList = (
@@ -34,3 +35,18 @@ export const useVehicleCounts = (
 
 export const useVehicle = (vehicleId: string): UseQueryResult<VehicleDetail> =>
   useQuery({ queryKey: ['vehicles', 'detail', vehicleId], queryFn: () => VehicleService.getVehicle(vehicleId) })
+
+/** A write whose response replaces the cached vehicle, so the next write carries the new `version`. */
+export const useVehicleMutation = <Input>(
+  sendRequest: (input: Input) => Promise<VehicleDetail>,
+): ApiMutation<VehicleDetail, Input> => {
+  const queryClient = useQueryClient()
+  return useApiMutation(
+    async (input: Input) => {
+      const vehicle = await sendRequest(input)
+      queryClient.setQueryData(['vehicles', 'detail', vehicle.id], vehicle)
+      return vehicle
+    },
+    ['vehicle'],
+  )
+}

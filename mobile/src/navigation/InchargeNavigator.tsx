@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { usePendingCount } from '@/hooks/useReview'
 import { t } from '@/lang/i18n'
 import HandoverDetailScreen from '@/screens/common/handovers/HandoverDetailScreen'
 import FillCorrectionScreen from '@/screens/common/receipts/FillCorrectionScreen'
@@ -36,7 +37,9 @@ const DESTINATIONS: Destination[] = [
   { name: 'Cash', component: CashScreen, icon: 'cash-multiple', label: t('common.destinations.cash') },
 ]
 
-const InchargeHome = (): ReactNode => <HomeTabs destinations={DESTINATIONS} />
+const InchargeHome = (): ReactNode => (
+  <HomeTabs destinations={DESTINATIONS} badgeCounts={{ Pending: usePendingCount().count }} />
+)
 
 const InchargeNavigator = (): ReactNode => (
   <RoleStack home={InchargeHome}>

@@ -19,6 +19,11 @@ const LAYOUTS = {
 
 type LabelSize = keyof typeof LAYOUTS
 
+const getPageSize = (labelSize: LabelSize): number => LAYOUTS[labelSize].columnCount * LAYOUTS[labelSize].rowCount
+
+export const countLabelPages = (labelCount: number, labelSize: LabelSize): number =>
+  Math.ceil(labelCount / getPageSize(labelSize))
+
 const buildStyles = (labelSize: LabelSize): string => {
   const { columnCount, heightMm, qrCodeMm, fontSizePt } = LAYOUTS[labelSize]
   return `
@@ -49,10 +54,10 @@ const buildLabel = async ({ payload, shortCode, name, description = '' }: Label)
 
 /** Returns an A4 document of QR labels with cutting lines: 20 small or 4 large labels per page. */
 export const buildLabelSheet = async (title: string, labels: Label[], labelSize: LabelSize): Promise<string> => {
-  const pageSize = LAYOUTS[labelSize].columnCount * LAYOUTS[labelSize].rowCount
+  const pageSize = getPageSize(labelSize)
   const figures = await Promise.all(labels.map(buildLabel))
   const pages = Array.from(
-    { length: Math.ceil(figures.length / pageSize) },
+    { length: countLabelPages(labels.length, labelSize) },
     (_, index) => html`<section>$${figures.slice(index * pageSize, (index + 1) * pageSize).join('')}</section>`,
   )
   return html`<!doctype html>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import type { IconName } from '@/components/Icon'
 import StatusPill from '@/components/StatusPill'
 import { t } from '@/lang/i18n'
 import type { VehicleStatus } from '@/services/generated'
@@ -12,12 +13,24 @@ const TONES: Record<VehicleStatus, Tone> = {
   suspended: 'error',
 }
 
-interface VehicleStatusPillProps {
-  status: VehicleStatus
+const ICONS: Record<VehicleStatus, IconName> = {
+  pending: 'clock-outline',
+  approved: 'check',
+  rejected: 'close',
+  suspended: 'cancel',
 }
 
-const VehicleStatusPill = ({ status }: VehicleStatusPillProps): ReactNode => (
-  <StatusPill label={t(`common.vehicleStatuses.${status}`)} tone={TONES[status]} />
+interface VehicleStatusPillProps {
+  status: VehicleStatus
+  hasIcon?: boolean
+}
+
+const VehicleStatusPill = ({ status, hasIcon }: VehicleStatusPillProps): ReactNode => (
+  <StatusPill
+    label={t(`common.vehicleStatuses.${status}`)}
+    tone={TONES[status]}
+    icon={hasIcon ? ICONS[status] : undefined}
+  />
 )
 
 export default VehicleStatusPill

@@ -1,1 +1,37 @@
-export const review = {}
+export const review = {
+  queue: {
+    count: '%{count} waiting',
+    countAcrossLocations: '%{count} waiting at all your locations',
+    order: 'oldest first',
+    emptyTitle: 'No registrations waiting.',
+    emptyMessage: 'New ones appear here as soon as they are submitted.',
+    loadError: 'Couldn’t load registrations',
+  },
+  title: 'Review registration',
+  position: '%{position} of %{count} waiting',
+  loadError: 'Couldn’t load this registration',
+  approve: 'Approve',
+  reject: 'Reject',
+  next: 'Next registration',
+  approved: '%{regNumber} approved',
+  rejected: '%{regNumber} rejected',
+  rejection: {
+    title: 'Why reject %{regNumber}?',
+    subtitle: 'The registrar sees this reason.',
+    submit: 'Reject registration',
+    plateUnreadable: 'Plate not readable',
+    detailsMismatch: 'Details don’t match',
+    certificateMissing: 'No test certificate',
+    accountIncorrect: 'Wrong account',
+  },
+  previousReview: {
+    rejectedTitle: 'Sent again after a rejection',
+    approvedTitle: 'Edited after its approval',
+    reason: 'Earlier reason: %{reason}',
+    oldValue: 'was %{value}',
+    photos: 'Photos',
+    addedPhotos: '%{count} added',
+    removedPhotos: '%{count} removed',
+    unchanged: 'Nothing has changed since that review.',
+  },
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react'
+
+import Banner from '@/components/Banner'
+import Button from '@/components/Button'
+import QueryView from '@/components/QueryView'
+import ScrollContent from '@/components/ScrollContent'
+import Skeleton from '@/components/Skeleton'
+import VehicleFieldsCard from '@/components/vehicles/VehicleFieldsCard'
+import VehicleSummaryCard from '@/components/vehicles/VehicleSummaryCard'
+import { useVehicleSnapshot } from '@/hooks/useReview'
+import { useVehicleMutation } from '@/hooks/useVehicles'
+import { t } from '@/lang/i18n'
+import type { VehicleReasonRequest, VehicleVersionRequest } from '@/services/generated'
+import * as VehicleService from '@/services/VehicleService'
+import { showToast } from '@/utils/toast'
+
+import PreviousReviewCard from './PreviousReviewCard'
+import ReviewActions from './ReviewActions'
+
+/** A decision with a `reason` is a rejection. */
+type Decision = VehicleVersionRequest | VehicleReasonRequest
+
+interface VehicleReviewProps {
+  vehicleId: string
+  hasNext: boolean
+  isLocked: boolean
+  onDone: () => void
+}
+
+/** The review of one vehicle. Mount it with `vehicleId` as its `key`. */
+const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewProps): ReactNode => {
+  const { query, vehicle, isStale, reloadVehicle } = useVehicleSnapshot(vehicleId)
+  const { submit, isPending } = useVehicleMutation((body: Decision) =>
+    'reason' in body ? VehicleService.rejectVehicle(vehicleId, body) : VehicleService.approveVehicle(vehicleId, body),
+  )
+
+  const submitDecision = (decision: Decision): void =>
+    submit(decision, {
+      onSuccess: ({ status, regNumber }) => {
+        showToast(t(status === 'approved' ? 'review.approved' : 'review.rejected', { regNumber }))
+        onDone()
+      },
+    })
+
+  const footer =
+    vehicle?.status === 'pending' ? (
+      <>
+        {isStale && (
+          <Banner
+            tone="warning"
+            text={t('errors.stale_version')}
+            action={{ label: t('common.reload'), onPress: reloadVehicle }}
+            isAnnounced
+          />
+        )}
+        <ReviewActions
+          regNumber={vehicle.regNumber}
+          disabled={isLocked || isStale}
+          isSubmitting={isPending}
+          onApprove={() => submitDecision({ version: vehicle.version })}
+          onReject={(reason) => submitDecision({ version: vehicle.version, reason })}
+        />
+      </>
+    ) : (
+      <Button label={t(hasNext ? 'review.next' : 'common.done')} isBusy={isPending} onPress={onDone} />
+    )
+
+  return (
+    <QueryView query={query} errorTitle={t('review.loadError')}>
+      {() =>
+        vehicle ? (
+          <ScrollContent footer={footer}>
+            {vehicle.previousReview && <PreviousReviewCard review={vehicle.previousReview} />}
+            <VehicleSummaryCard vehicle={vehicle} />
+            <VehicleFieldsCard vehicle={vehicle} />
+          </ScrollContent>
+        ) : (
+          <ScrollContent>
+            <Skeleton />
+          </ScrollContent>
+        )
+      }
+    </QueryView>
+  )
+}
+
+export default VehicleReview
