@@ -1,8 +1,19 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
-import Screen from '@/components/Screen'
+import { useDraft } from '@/hooks/useDrafts'
+import type { StackScreenProps } from '@/navigation/routes'
 
-// PLACEHOLDER
-const RegistrationFormScreen = (): ReactNode => <Screen title="RegistrationForm" />
+import DraftForm from './DraftForm'
+
+const RegistrationFormScreen = ({ navigation, route }: StackScreenProps<'RegistrationForm'>): ReactNode => {
+  const storedDraft = useDraft(route.params.draftId)
+  // Submitting or deleting removes the draft before this screen closes, so its last state is retained.
+  const [draft, setDraft] = useState(storedDraft)
+  if (storedDraft && storedDraft !== draft) {
+    setDraft(storedDraft)
+  }
+
+  return draft && <DraftForm key={draft.id} draft={draft} navigation={navigation} />
+}
 
 export default RegistrationFormScreen
