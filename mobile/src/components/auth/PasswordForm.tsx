@@ -13,7 +13,7 @@ import { t } from '@/lang/i18n'
 import { getErrorCode } from '@/services/ApiError'
 import type { SignInResult } from '@/services/generated'
 import { zPasswordUpdate } from '@/services/generated/zod.gen'
-import { useSessionStore } from '@/stores/sessionStore'
+import { replaceToken } from '@/stores/sessionStore'
 import { buildPasswordSchema } from '@/utils/credentialSchemas'
 import { showToast } from '@/utils/toast'
 
@@ -82,7 +82,7 @@ const PasswordForm = ({ asksForCurrentPassword, onSaved, onSkip }: PasswordFormP
   )
 
   const handleVerified = ({ token }: SignInResult): void => {
-    useSessionStore.setState({ token })
+    replaceToken(token)
     setIsCodeRequired(false)
     void submitForm()
   }

@@ -87,7 +87,6 @@ export const users = {
   },
   history: {
     title: 'History',
-    empty: 'No changes yet.',
     loadError: 'Couldn’t load the history.',
   },
   actions: {

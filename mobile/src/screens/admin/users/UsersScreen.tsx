@@ -13,17 +13,15 @@ import { useSearchText } from '@/hooks/useSearchText'
 import { useUserList } from '@/hooks/useUsers'
 import { t } from '@/lang/i18n'
 import type { HomeScreenProps } from '@/navigation/routes'
-import type { Role, UserDisplayStatus, UserSummary } from '@/services/generated'
+import type { Role, UserDisplayStatus } from '@/services/generated'
 import { zRole, zUserDisplayStatus } from '@/services/generated/zod.gen'
 import { joinDetails } from '@/utils/text'
+import { formatUserLocations } from '@/utils/users'
 
 import UserStatusPill from './UserStatusPill'
 
 const ROLE_OPTIONS = zRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }))
 const STATUS_OPTIONS = zUserDisplayStatus.options.map((value) => ({ value, label: t(`users.statuses.${value}`) }))
-
-const formatLocations = ({ role, locations }: UserSummary): string =>
-  role === 'admin' ? t('users.allLocations') : locations.map(({ name }) => name).join(', ')
 
 const UsersScreen = ({ navigation }: HomeScreenProps<'Users'>): ReactNode => {
   const search = useSearchText()
@@ -56,7 +54,7 @@ const UsersScreen = ({ navigation }: HomeScreenProps<'Users'>): ReactNode => {
         renderRow={(user) => (
           <ListRow
             title={user.name}
-            subtitle={joinDetails(t(`common.roles.${user.role}`), formatLocations(user))}
+            subtitle={joinDetails(t(`common.roles.${user.role}`), formatUserLocations(user))}
             leading={<Avatar name={user.name} />}
             trailing={<UserStatusPill status={user.displayStatus} />}
             onPress={() => navigation.navigate('UserDetail', { userId: user.id })}

@@ -1,0 +1,129 @@
+import { type ReactNode, useRef, useState } from 'react'
+import { type FieldErrors, useWatch } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
+import * as z from 'zod'
+
+import FormEmailField from '@/components/auth/FormEmailField'
+import Button from '@/components/Button'
+import FormTextField from '@/components/FormTextField'
+import ScrollContent from '@/components/ScrollContent'
+import SectionTitle from '@/components/SectionTitle'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useCurrentUser } from '@/hooks/useSession'
+import { useUserMutation } from '@/hooks/useUsers'
+import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
+import { t } from '@/lang/i18n'
+import type { UserDetail } from '@/services/generated'
+import { zRole, zUserCreate } from '@/services/generated/zod.gen'
+import * as UserService from '@/services/UserService'
+import { requestConfirmation } from '@/stores/confirmationStore'
+import { emailSchema } from '@/utils/credentialSchemas'
+import { buildTextSchema } from '@/utils/fieldSchemas'
+import { getUserChanges, type UserValues } from '@/utils/users'
+
+import LocationsField from './LocationsField'
+import RoleField from './RoleField'
+
+const formSchema = z
+  .object({
+    name: buildTextSchema(zUserCreate.shape.name, t('users.form.nameRequired')),
+    email: emailSchema,
+    role: z.enum(zRole.options, t('users.form.roleRequired')),
+    locationIds: z.array(z.string()),
+  })
+  .refine(({ role, locationIds }) => role === 'admin' || locationIds.length > 0, {
+    path: ['locationIds'],
+    error: t('users.form.locationRequired'),
+  })
+
+interface UserFormProps {
+  /** Undefined for a new user. A later refetch does not affect the form. */
+  initialUser?: UserDetail
+  onSaved: (user: UserDetail) => void
+}
+
+const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
+  const [user] = useState(initialUser)
+  const currentUser = useCurrentUser()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const allLocationIds = currentUser.locations.map(({ id }) => id)
+  const form = useZodForm(formSchema, {
+    name: user?.name ?? '',
+    email: user?.email ?? '',
+    role: user?.role,
+    locationIds: user?.locationIds ?? (allLocationIds.length === 1 ? allLocationIds : []),
+  })
+  const typedEmail = useWatch({ control: form.control, name: 'email' })
+  const isEmailChanged = user !== undefined && emailSchema.safeParse(typedEmail).data !== user.email
+  const isSelf = user?.id === currentUser.id
+  const { disableGuard } = useLeaveGuard(form.formState.isDirty)
+  const { submit, isPending } = useUserMutation((values: UserValues) =>
+    user ? UserService.updateUser(user.id, getUserChanges(user, values)) : UserService.createUser(values),
+  )
+
+  const confirmEmailChange = ({ name, email }: UserValues): Promise<boolean> =>
+    requestConfirmation({
+      title: t('users.emailChange.title', { name }),
+      message: t(isSelf ? 'users.emailChange.ownMessage' : 'users.emailChange.message', { email }),
+      confirmLabel: t('users.emailChange.confirm'),
+    })
+
+  const saveUser = async (values: UserValues): Promise<void> => {
+    if (isEmailChanged && !(await confirmEmailChange(values))) {
+      return
+    }
+    submit(values, {
+      onSuccess: (savedUser) => {
+        disableGuard()
+        onSaved(savedUser)
+      },
+      onError: (error) => showSubmitError(form, error, { duplicate_email: 'email' }),
+    })
+  }
+
+  // Role and locations cannot take the focus, which is what scrolls an invalid text field into view.
+  const revealChoiceErrors = (errors: FieldErrors<UserValues>): void => {
+    if (!errors.name && !errors.email) {
+      Keyboard.dismiss()
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd())
+    }
+  }
+
+  return (
+    <ScrollContent
+      ref={scrollRef}
+      footer={
+        <Button
+          label={t(user ? 'users.form.save' : 'users.form.invite')}
+          isBusy={isPending}
+          onPress={() => form.handleSubmit(saveUser, revealChoiceErrors)()}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('users.form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormEmailField
+        control={form.control}
+        name="email"
+        label={t('users.form.email')}
+        helperText={isEmailChanged ? t('users.emailChange.hint') : undefined}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <RoleField control={form.control} isLocked={isSelf} />
+      <SectionTitle title={t('users.locations')} />
+      <LocationsField control={form.control} />
+    </ScrollContent>
+  )
+}
+
+export default UserForm
