@@ -61,7 +61,7 @@ async def test_duplicate_email_is_refused(create_admin):
         ({"stdin": ""}, "at least 10"),
         ({"stdin": "password123\n"}, "too common"),
         ({"email": "ada"}, "email: "),
-        ({"DATABASE_URL": None}, "DATABASE_URL must be set"),
+        ({"DATABASE_URL": None}, "Invalid setting DATABASE_URL"),
     ],
 )
 async def test_invalid_input_names_the_cause(create_admin, factory, arguments, expected_message):

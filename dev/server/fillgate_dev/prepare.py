@@ -26,7 +26,7 @@ def prepare_database(
     seed: Annotated[bool, typer.Option(help="Add the sample company unless the database has users.")] = True,
 ) -> None:
     """Create the database that DATABASE_URL names if it is absent, migrate it and seed it."""
-    settings = DatabaseSettings()
+    settings = DatabaseSettings.read_environment()
     url = build_driver_url(settings)
     try:
         if reset and database_exists(url):

@@ -11,7 +11,9 @@ CONNECT_TIMEOUT_SECONDS = 2
 def run_worker() -> None:
     """Run the product's worker. Without Redis, return normally so that the other processes keep running."""
     try:
-        with Redis.from_url(str(Settings().redis_url), socket_timeout=CONNECT_TIMEOUT_SECONDS) as redis:
+        with Redis.from_url(
+            str(Settings.read_environment().redis_url), socket_timeout=CONNECT_TIMEOUT_SECONDS
+        ) as redis:
             redis.ping()
     except RedisError:
         print("Cannot use Redis at REDIS_URL: running without mail and live updates.")

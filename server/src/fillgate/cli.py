@@ -41,10 +41,7 @@ def create_admin(
     ] = False,
 ) -> None:
     """Create an Admin in the database that DATABASE_URL names."""
-    try:
-        settings = DatabaseSettings()
-    except ValidationError:
-        exit_with_error("DATABASE_URL must be set to a postgresql:// address")
+    settings = DatabaseSettings.read_environment()
     try:
         body = AdminCreate(name=name, email=email, password=read_password(password_stdin))
         asyncio.run(save_admin(settings, body))

@@ -16,6 +16,7 @@ from fillgate.auth.router import router as auth_router
 from fillgate.core.database import create_engine, create_session_factory
 from fillgate.core.dispatcher import Dispatcher
 from fillgate.core.error_responses import ERROR_RESPONSES, BodyLimitResponseMiddleware, register_error_handlers
+from fillgate.core.logs import RequestLogMiddleware, configure_logging
 from fillgate.core.settings import Settings
 from fillgate.events.router import router as events_router
 from fillgate.fills.router import router as fills_router
@@ -79,6 +80,7 @@ def build_api() -> FastAPI:
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitResponseMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -86,6 +88,8 @@ def build_api() -> FastAPI:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings.read_environment()
+    configure_logging(settings.log_level)
     app = build_api()
-    app.state.settings = settings or Settings()
+    app.state.settings = settings
     return app

@@ -11,15 +11,18 @@ from redis.backoff import ConstantBackoff
 
 from fillgate.auth.jobs import JobContext, enqueue_due_mails, prune_expired_rows, send_mail
 from fillgate.core.database import create_engine, create_session_factory
+from fillgate.core.logs import configure_logging
 from fillgate.core.settings import Settings
 from fillgate.mail.outbox import SEND_MAIL_JOB
 
 UNLIMITED_RETRIES = -1
 
-settings = Settings()
+settings = Settings.read_environment()
 
 
 async def create_job_context(ctx: JobContext) -> None:
+    # The arq command configures logging after it imports this module.
+    configure_logging(settings.log_level)
     engine = create_engine(settings)
     ctx.update(settings=settings, engine=engine, session_factory=create_session_factory(engine))
 

@@ -102,7 +102,7 @@ async def test_changes_are_audited_under_location(admin_client, factory, locatio
 
     assert [(row.action, row.details["label"]) for row in rows] == [
         ("location.dispenser_created", "Dispenser 1"),
-        ("location.arm_created", "Arm A"),
+        ("location.arm_created", "Dispenser 1 · Arm A"),
         ("location.dispenser_updated", "Bus bay"),
-        ("location.arm_updated", "Arm A"),
+        ("location.arm_updated", "Bus bay · Arm A"),
     ]

@@ -4,6 +4,7 @@ import json
 
 from fillgate.access.models import Role, User, UserLocation, UserStatus
 from fillgate.audit.models import AuditAction
+from fillgate.mail.models import DeliveryState, MailKind, OutboxMail
 from fillgate_dev.paths import LOGINS_PATH
 from fillgate_dev.seed.dataset import SETUP_DAYS_AGO, Dataset
 from fillgate_dev.seed.stations import Station
@@ -63,7 +64,17 @@ def add_staff(dataset: Dataset, admin: User, stations: dict[str, Station]) -> No
             stations[code].staff.append(user)
 
     # A user who never signed in is shown as invited.
-    add_user("Temitope Salami", "temitope.salami@example.com", Role.FILLER, ["LEK"], days_ago=1)
+    invited_user = add_user("Temitope Salami", "temitope.salami@example.com", Role.FILLER, ["LEK"], days_ago=1)
+    dataset.add_row(
+        OutboxMail(
+            user_id=invited_user.id,
+            kind=MailKind.INVITATION,
+            state=DeliveryState.SENT,
+            next_attempt_at=None,
+            sent_at=invited_user.created_at,
+            created_at=invited_user.created_at,
+        )
+    )
 
     disabled_user = add_user("Emeka Uche", "emeka.uche@example.com", Role.FILLER, ["IKJ"])
     disabled_user.password_hash = admin.password_hash

@@ -15,6 +15,7 @@ from fillgate.accounts.schemas import (
     AccountUpdate,
 )
 from fillgate.core.database import SessionDep
+from fillgate.core.replays import describe_replay, set_creation_status
 
 router = APIRouter(tags=["accounts"])
 
@@ -26,13 +27,12 @@ async def list_accounts(
     return await service.list_accounts(session, actor, query)
 
 
-@router.post("/accounts", status_code=201, responses={200: {"model": AccountDetail, "description": "Replay"}})
+@router.post("/accounts", status_code=201, responses=describe_replay(AccountDetail))
 async def create_account(
     session: SessionDep, actor: AdminActor, body: AccountCreate, response: Response
 ) -> AccountDetail:
     account, is_replay = await service.create_account(session, actor, body)
-    if is_replay:
-        response.status_code = 200
+    set_creation_status(response, is_replay=is_replay)
     return account
 
 
@@ -51,12 +51,11 @@ async def update_account(
 @router.post(
     "/accounts/{account_id}/entries",
     status_code=201,
-    responses={200: {"model": AccountEntryDetail, "description": "Replay"}},
+    responses=describe_replay(AccountEntryDetail),
 )
 async def create_account_entry(
     session: SessionDep, actor: AdminActor, account_id: UUID, body: AccountEntryCreate, response: Response
 ) -> AccountEntryDetail:
     entry, is_replay = await entries.create_entry(session, actor, account_id, body)
-    if is_replay:
-        response.status_code = 200
+    set_creation_status(response, is_replay=is_replay)
     return AccountEntryDetail.model_validate(entry)

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import ValidationInfo, field_validator
+from pydantic import MISSING, ValidationInfo, field_validator
 
 from fillgate.accounts.models import AccountEntryKind, AccountKind
 from fillgate.core.fields import AmountMinor, Name, Reason, SearchText, SignedAmountMinor
@@ -28,15 +28,8 @@ class AccountCreate(RequestSchema):
 
 
 class AccountUpdate(RequestSchema):
-    name: Name | None = None
-    credit_limit_minor: AmountMinor | None = None
-
-    @field_validator("*")
-    @classmethod
-    def reject_null(cls, value: object) -> object:
-        if value is None:
-            raise ValueError("value must not be null")
-        return value
+    name: Name | MISSING = MISSING
+    credit_limit_minor: AmountMinor | MISSING = MISSING
 
 
 class AccountOption(ResponseSchema):

@@ -107,8 +107,9 @@ async def create_account(session: AsyncSession, actor: Actor, body: AccountCreat
 async def update_account(session: AsyncSession, actor: Actor, account_id: UUID, body: AccountUpdate) -> AccountDetail:
     """Apply `body`. A credit limit below the amount owed is valid: it blocks further credit fills."""
     account = await lock_row(session, CustomerAccount, account_id)
-    validate_credit_limit(account.kind, body.credit_limit_minor)
-    if changes := apply_changes(account, body.model_dump(exclude_unset=True)):
+    new_values = body.model_dump()
+    validate_credit_limit(account.kind, new_values.get("credit_limit_minor"))
+    if changes := apply_changes(account, new_values):
         record_audit(
             session,
             AuditAction.ACCOUNT_UPDATED,

@@ -1,24 +1,14 @@
 from collections.abc import Sequence
-from datetime import UTC, datetime
-from typing import Annotated
+from datetime import datetime
 from uuid import UUID
-
-from pydantic import AfterValidator, AwareDatetime, Field
 
 from fillgate.audit.models import AuditAction
 from fillgate.core.events import Entity
-from fillgate.core.fields import Kilograms
+from fillgate.core.fields import Instant, Kilograms
 from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import ResponseSchema
 
 AuditValue = str | bool | int | list[str] | None
-
-# Converted to UTC because PostgreSQL refuses an offset beyond 16 hours.
-Instant = Annotated[
-    AwareDatetime,
-    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
-    AfterValidator(lambda value: value.astimezone(UTC)),
-]
 
 
 class FieldChange(ResponseSchema):
@@ -38,6 +28,7 @@ class AuditDetails(ResponseSchema):
     receipt_no: str | None = None
     amount_minor: int | None = None
     quantity_kg: Kilograms | None = None
+    effective_from: datetime | None = None
 
 
 class AuditLogQuery(PageQuery):

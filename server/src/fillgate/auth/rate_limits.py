@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fillgate.auth.errors import RateLimitedError
 from fillgate.auth.models import AttemptKind, SignInAttempt
 from fillgate.core.clock import get_current_time
+from fillgate.core.database import lock_key
 
 
 @dataclass(frozen=True)
@@ -29,7 +30,7 @@ async def enforce_rate_limit(session: AsyncSession, email: str, kind: AttemptKin
 
     An advisory lock, held until commit, serialises concurrent attempts. Call this before locking the user's row.
     """
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(f"{kind}:{email}", 0))))
+    await lock_key(session, f"{kind}:{email}")
     statement = select(func.count()).where(
         SignInAttempt.email == email, SignInAttempt.kind == kind, SignInAttempt.expires_at > get_current_time()
     )

@@ -9,6 +9,7 @@ from psycopg.errors import IntegrityError as DriverIntegrityError
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.core.errors import ApiError, NotFoundError
@@ -73,6 +74,11 @@ async def lock_row(session: AsyncSession, table: type[TableT], row_id: UUID) -> 
     if row is None:
         raise NotFoundError(f"{table.__name__} id={row_id} does not exist")
     return row
+
+
+async def lock_key(session: AsyncSession, key: str) -> None:
+    """Hold an advisory lock on `key` until commit, where no row exists yet that could be locked."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 async def flush_changes(session: AsyncSession, errors_by_constraint: Mapping[str, ApiError]) -> None:

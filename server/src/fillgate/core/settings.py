@@ -1,11 +1,12 @@
 """Settings read from the environment. No secret or address has a default."""
 
+import sys
 from functools import cached_property
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from iso4217 import Currency
-from pydantic import Field, NameEmail, PostgresDsn, RedisDsn, SecretStr, field_validator
+from pydantic import Field, NameEmail, PostgresDsn, RedisDsn, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from starlette.requests import HTTPConnection
 
@@ -16,6 +17,16 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: PostgresDsn
+
+    @classmethod
+    def read_environment(cls) -> Self:
+        """Return the settings, or exit with the name of each variable that is missing or invalid."""
+        try:
+            return cls()
+        except ValidationError as error:
+            for item in error.errors():
+                print(f"Invalid setting {str(item['loc'][0]).upper()}: {item['msg']}", file=sys.stderr)
+            sys.exit(1)
 
 
 class Settings(DatabaseSettings):
@@ -28,6 +39,15 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    # No DEBUG: at that level uvicorn logs WebSocket frames, and the first one is a token.
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+
+    @field_validator("secret_key")
+    @classmethod
+    def validate_secret_key(cls, value: SecretStr) -> SecretStr:
+        if len(set(value.get_secret_value())) < 8:
+            raise ValueError("value must have at least 8 distinct characters; generate it with `openssl rand -hex 32`")
+        return value
 
     @field_validator("currency")
     @classmethod

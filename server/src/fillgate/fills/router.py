@@ -7,6 +7,7 @@ from fillgate.access.dependencies import AdminOrInchargeActor, FillerActor, Rece
 from fillgate.core.csv_export import CSV_RESPONSES, CsvResponse
 from fillgate.core.database import SessionDep
 from fillgate.core.pagination import Page
+from fillgate.core.replays import describe_replay, set_creation_status
 from fillgate.core.settings import SettingsDep
 from fillgate.fills import corrections, export, history, receipts, service
 from fillgate.fills.schemas import (
@@ -22,13 +23,12 @@ from fillgate.fills.schemas import (
 router = APIRouter(tags=["fills"])
 
 
-@router.post("/fills", status_code=201, responses={200: {"model": ReceiptDetail, "description": "clientKey replay"}})
+@router.post("/fills", status_code=201, responses=describe_replay(ReceiptDetail))
 async def create_fill(
     session: SessionDep, settings: SettingsDep, actor: FillerActor, body: FillCreate, response: Response
 ) -> ReceiptDetail:
-    fill, is_created = await service.create_fill(session, settings, actor, body)
-    if not is_created:
-        response.status_code = 200
+    fill, is_replay = await service.create_fill(session, settings, actor, body)
+    set_creation_status(response, is_replay=is_replay)
     return await receipts.build_receipt(session, actor, fill)
 
 

@@ -62,7 +62,7 @@ class FillContext:
 
 
 async def create_fill(session: AsyncSession, settings: Settings, actor: Actor, body: FillCreate) -> tuple[Fill, bool]:
-    """Return the fill of `body`, and whether this call created it.
+    """Return the fill of `body`, and whether the request is a replay.
 
     `clientKey` takes precedence over every other rule, yet a first attempt needs no lookup of it: a replay
     always fails validation, because its gate entry is filled, and any other reuse violates the unique constraint.
@@ -81,12 +81,12 @@ async def create_fill(session: AsyncSession, settings: Settings, actor: Actor, b
         replayed_fill = await find_replayed_fill(session, actor, body)
         if replayed_fill is None:
             raise
-        return replayed_fill, False
+        return replayed_fill, True
 
     await record_fill(session, fill, context.location, account, user_id=actor.id)
     context.gate_entry.state = GateEntryState.FILLED
     record_fill_audit(session, AuditAction.FILL_CREATED, fill, user_id=actor.id)
-    return fill, True
+    return fill, False
 
 
 async def find_replayed_fill(session: AsyncSession, actor: Actor, body: FillCreate) -> Fill | None:

@@ -33,7 +33,7 @@ def build_summary(entry: GateEntry, vehicle: Vehicle, user_name: str, time_zone:
         reg_number=vehicle.reg_number,
         vehicle_type=vehicle.type,
         make_model=vehicle.make_model,
-        photo_url=next(iter(vehicle.photo_urls), None),
+        photo_url=vehicle.first_photo_url,
         location_id=entry.location_id,
         decision=entry.decision,
         reason=entry.reason,

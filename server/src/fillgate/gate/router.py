@@ -7,6 +7,7 @@ from fillgate.access.actor import Actor
 from fillgate.access.dependencies import EntryActor, require_role
 from fillgate.access.models import Role
 from fillgate.core.database import SessionDep
+from fillgate.core.replays import describe_replay, set_creation_status
 from fillgate.gate import queries, service
 from fillgate.gate.schemas import GateEntryCreate, GateEntryPage, GateEntryQuery, GateEntrySummary
 
@@ -18,14 +19,13 @@ GateEntryReaderActor = Annotated[Actor, Depends(require_role(Role.INCHARGE, Role
 @router.post(
     "/gate-entries",
     status_code=201,
-    responses={200: {"model": GateEntrySummary, "description": "The entry that `clientKey` already created"}},
+    responses=describe_replay(GateEntrySummary),
 )
 async def create_gate_entry(
     session: SessionDep, actor: EntryActor, body: GateEntryCreate, response: Response
 ) -> GateEntrySummary:
     entry, is_replay = await service.create_gate_entry(session, actor, body)
-    if is_replay:
-        response.status_code = 200
+    set_creation_status(response, is_replay=is_replay)
     return entry
 
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from fillgate.access.dependencies import AdminOrInchargeActor, ReceiptReaderActor
 from fillgate.core.database import SessionDep
 from fillgate.core.pagination import Page
+from fillgate.core.replays import describe_replay, set_creation_status
 from fillgate.handovers import queries, service
 from fillgate.handovers.schemas import (
     CashHandoverCreate,
@@ -26,15 +27,12 @@ async def list_cash_handovers(
     return await queries.list_handovers(session, actor, query)
 
 
-@router.post(
-    "/cash-handovers", status_code=201, responses={200: {"model": CashHandoverDetail, "description": "Replay"}}
-)
+@router.post("/cash-handovers", status_code=201, responses=describe_replay(CashHandoverDetail))
 async def create_cash_handover(
     session: SessionDep, actor: AdminOrInchargeActor, body: CashHandoverCreate, response: Response
 ) -> CashHandoverDetail:
     handover, is_replay = await service.create_handover(session, actor, body)
-    if is_replay:
-        response.status_code = 200
+    set_creation_status(response, is_replay=is_replay)
     return await queries.get_handover(session, actor, handover.id)
 
 

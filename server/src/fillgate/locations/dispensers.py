@@ -82,7 +82,7 @@ async def create_arm(session: AsyncSession, actor: Actor, dispenser_id: UUID, bo
     arm = Arm(dispenser_id=dispenser.id, label=body.label, short_code=await generate_unused_short_code(session))
     session.add(arm)
     await flush_label(session, arm.label)
-    details = AuditDetails(label=arm.label)
+    details = AuditDetails(label=f"{dispenser.label} · {arm.label}")
     await record_location_change(session, actor, dispenser.location_id, AuditAction.ARM_CREATED, details)
     return ArmDetail.model_validate(arm)
 
@@ -92,6 +92,6 @@ async def update_arm(session: AsyncSession, actor: Actor, arm_id: UUID, body: Ar
     if changes := apply_changes(arm, body.model_dump()):
         await flush_label(session, arm.label)
         dispenser = await get_row(session, Dispenser, arm.dispenser_id)
-        details = AuditDetails(label=arm.label, changes=changes)
+        details = AuditDetails(label=f"{dispenser.label} · {arm.label}", changes=changes)
         await record_location_change(session, actor, dispenser.location_id, AuditAction.ARM_UPDATED, details)
     return ArmDetail.model_validate(arm)

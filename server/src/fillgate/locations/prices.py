@@ -117,7 +117,7 @@ async def create_price(
         created_by=actor.id,
     )
     session.add(price)
-    details = AuditDetails(amount_minor=price.price_per_kg_minor)
+    details = AuditDetails(amount_minor=price.price_per_kg_minor, effective_from=price.effective_from)
     await record_location_change(session, actor, location.id, AuditAction.PRICE_CREATED, details)
     return await fetch_price_detail(session, price)
 
@@ -130,6 +130,6 @@ async def cancel_price(session: AsyncSession, actor: Actor, price_id: UUID) -> P
         if price.effective_from <= now:
             raise PriceAlreadyEffectiveError(f"price_id={price_id} took effect at {price.effective_from.isoformat()}")
         price.cancelled_at = now
-        details = AuditDetails(amount_minor=price.price_per_kg_minor)
+        details = AuditDetails(amount_minor=price.price_per_kg_minor, effective_from=price.effective_from)
         await record_location_change(session, actor, price.location_id, AuditAction.PRICE_CANCELLED, details)
     return await fetch_price_detail(session, price)

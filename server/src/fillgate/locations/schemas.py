@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING
 
-from fillgate.audit.schemas import Instant
-from fillgate.core.fields import Name, PositiveAmountMinor, SearchText
+from fillgate.core.fields import Instant, Name, PositiveAmountMinor, SearchText
 from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import RequestSchema, ResponseSchema
 from fillgate.locations.fields import LocationCode, TimeZoneName

@@ -34,7 +34,7 @@ def build_scanned_vehicle(
         status=vehicle.status,
         cylinder_test_due_on=vehicle.cylinder_test_due_on,
         cylinder_test_status=get_cylinder_test_status(vehicle.cylinder_test_due_on, get_business_date(now, time_zone)),
-        photo_url=next(iter(vehicle.photo_urls), None),
+        photo_url=vehicle.first_photo_url,
         last_fill_at=last_fill_at,
         time_zone=time_zone,
     )

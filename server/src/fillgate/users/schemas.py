@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import MISSING, AfterValidator, Field
 
 from fillgate.access.models import Role, SignInMethod, UserStatus
 from fillgate.auth.schemas import NewPassword
@@ -55,17 +55,10 @@ class AdminCreate(RequestSchema):
 
 
 class UserUpdate(RequestSchema):
-    name: Name | None = None
-    email: RecipientEmail | None = None
-    role: Role | None = None
-    location_ids: LocationIds | None = None
-
-    @field_validator("*")
-    @classmethod
-    def refuse_null(cls, value: object) -> object:
-        if value is None:
-            raise ValueError("value must not be null")
-        return value
+    name: Name | MISSING = MISSING
+    email: RecipientEmail | MISSING = MISSING
+    role: Role | MISSING = MISSING
+    location_ids: LocationIds | MISSING = MISSING
 
 
 class UserSummary(ResponseSchema):

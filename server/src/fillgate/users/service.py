@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -49,11 +50,11 @@ async def create_admin(session: AsyncSession, body: AdminCreate) -> None:
 
 async def update_user(session: AsyncSession, actor: Actor, user_id: UUID, body: UserUpdate) -> UserDetail:
     user = await lock_managed_user(session, actor, user_id)
-    if body.role not in {None, Role.ADMIN}:
+    if body.role not in {MISSING, Role.ADMIN}:
         await refuse_self_lockout(session, actor, user)
-    changes = apply_changes(user, body.model_dump(exclude_unset=True, exclude={"location_ids"}))
+    changes = apply_changes(user, body.model_dump(exclude={"location_ids"}))
     await save_user(session, user)
-    changes += await assign_locations(session, user, body.location_ids)
+    changes += await assign_locations(session, user, None if body.location_ids is MISSING else body.location_ids)
 
     changed_fields = {change.field for change in changes}
     if changed_fields & {"role", "locations"}:

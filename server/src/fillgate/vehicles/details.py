@@ -39,7 +39,7 @@ def build_vehicle_summary(vehicle: Vehicle, location: Location, account: Custome
     return VehicleSummary(
         **vehicle.model_dump(),
         cylinder_test_status=get_cylinder_test_status(vehicle.cylinder_test_due_on, today),
-        photo_url=next(iter(vehicle.photo_urls), None),
+        photo_url=vehicle.first_photo_url,
         location_name=location.name,
         time_zone=location.time_zone,
         account_name=account.name if account else None,

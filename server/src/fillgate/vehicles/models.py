@@ -67,6 +67,10 @@ class Vehicle(Table, table=True):
     def photo_urls(self) -> list[str]:
         return [f"/vehicles/{self.id}/photos/{photo_id}" for photo_id in self.photo_ids]
 
+    @property
+    def first_photo_url(self) -> str | None:
+        return self.photo_urls[0] if self.photo_ids else None
+
 
 class VehiclePhoto(Table, table=True):
     __tablename__ = "vehicle_photos"

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.actor import Actor
 from fillgate.accounts.models import CustomerAccount
 from fillgate.audit.models import AuditAction
-from fillgate.core.database import get_row
+from fillgate.core.database import get_row, lock_key
 from fillgate.core.errors import ClientKeyReusedError
 from fillgate.locations.models import Location
 from fillgate.locations.service import require_active_location
@@ -26,7 +26,7 @@ async def find_replayed_vehicle(session: AsyncSession, actor: Actor, client_key:
     """
     if client_key is None:
         return None
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(str(client_key), 0))))
+    await lock_key(session, str(client_key))
     vehicle = (await session.exec(select(Vehicle).where(Vehicle.client_key == client_key))).first()
     if vehicle is None:
         return None

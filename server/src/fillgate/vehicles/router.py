@@ -15,6 +15,7 @@ from fillgate.access.dependencies import (
 from fillgate.access.models import Role
 from fillgate.core.database import SessionDep
 from fillgate.core.pagination import Page
+from fillgate.core.replays import describe_replay, set_creation_status
 from fillgate.vehicles import details, photos, registration, search, updates
 from fillgate.vehicles.schemas import (
     PhotoQuery,
@@ -52,13 +53,13 @@ async def list_vehicles(
     return await search.list_vehicles(session, actor, query)
 
 
-@router.post("/vehicles", status_code=201, responses={200: {"model": VehicleDetail, "description": "clientKey replay"}})
+@router.post("/vehicles", status_code=201, responses=describe_replay(VehicleDetail))
 async def create_vehicle(
     session: SessionDep, actor: RegistrarActor, body: VehicleCreate, response: Response
 ) -> VehicleDetail:
     """A known `clientKey` returns its vehicle unchanged, even if the other fields differ."""
     if vehicle := await registration.find_replayed_vehicle(session, actor, body.client_key):
-        response.status_code = 200
+        set_creation_status(response, is_replay=True)
         return vehicle
     return await registration.create_vehicle(session, actor, body)
 
@@ -134,7 +135,7 @@ async def replace_vehicle_tag(
 @router.post(
     "/vehicles/{vehicle_id}/photos",
     status_code=201,
-    responses={200: {"model": VehicleDetail, "description": "The vehicle already has this photo"}},
+    responses=describe_replay(VehicleDetail),
     max_body_size=photos.MAX_PHOTO_REQUEST_BYTES,
 )
 async def upload_vehicle_photo(
@@ -142,7 +143,7 @@ async def upload_vehicle_photo(
 ) -> VehicleDetail:
     """Accepts a JPEG, PNG or WebP image of at most 5 MB and 25 megapixels."""
     is_added = await photos.add_photo(session, actor, vehicle_id, await file.read())
-    response.status_code = 201 if is_added else 200
+    set_creation_status(response, is_replay=not is_added)
     return await details.get_vehicle(session, actor, vehicle_id)
 
 
