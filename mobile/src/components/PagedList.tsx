@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { type ReactNode, useMemo } from 'react'
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
+import { type ReactNode, useEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useBottomInset } from '@/hooks/useBottomInset'
@@ -47,8 +47,14 @@ const PagedList = <Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>): ReactNode => {
   const bottomInset = useBottomInset()
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]))
+  const listRef = useRef<FlashListRef<Item>>(null)
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), onRefresh?.()])
+  const refreshControl = useRefreshControl(refetch)
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data])
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false })
+  }, [query.queryHash])
 
   const renderItem: ListRenderItem<Item> = ({ item, index }) => {
     const sectionTitle = getSectionTitle?.(item)
@@ -67,7 +73,7 @@ const PagedList = <Item extends { id: string }>({
 
   const renderPlaceholder = (): ReactNode => {
     if (query.data === undefined) {
-      return query.isError ? <ErrorView title={errorTitle} error={query.error} onRetry={query.refetch} /> : <Skeleton />
+      return query.isError ? <ErrorView title={errorTitle} error={query.error} onRetry={refetch} /> : <Skeleton />
     }
     return isFiltered ? (
       <StateView icon="magnify" tone="neutral" title={t('common.noMatchTitle')} message={t('common.noMatchMessage')} />
@@ -84,9 +90,10 @@ const PagedList = <Item extends { id: string }>({
 
   return (
     <>
-      <OfflineBanner query={query} />
+      <OfflineBanner query={{ ...query, refetch }} />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={renderItem}

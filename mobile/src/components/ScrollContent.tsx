@@ -1,6 +1,10 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react'
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller'
 
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { useRefreshControl } from '@/hooks/useRefreshControl'
@@ -15,10 +19,11 @@ interface ScrollContentProps extends PropsWithChildren {
   /** The primary action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode
   onRefresh?: () => Promise<unknown>
+  ref?: Ref<KeyboardAwareScrollViewRef>
 }
 
 /** A padded, scrolling screen body that keeps the focused field visible. */
-const ScrollContent = ({ footer, onRefresh, children }: ScrollContentProps): ReactNode => {
+const ScrollContent = ({ footer, onRefresh, ref, children }: ScrollContentProps): ReactNode => {
   const bottomInset = useBottomInset()
   const refreshControl = useRefreshControl(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
@@ -26,6 +31,7 @@ const ScrollContent = ({ footer, onRefresh, children }: ScrollContentProps): Rea
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

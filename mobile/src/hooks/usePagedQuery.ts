@@ -1,4 +1,10 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import {
+  hashKey,
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query'
 
 import { PERSISTED_QUERY } from '@/services/queryPersistence'
 
@@ -7,7 +13,10 @@ export interface Page<Item = unknown> {
   nextCursor: string | null
 }
 
-export type PagedQuery<ItemPage extends Page> = UseInfiniteQueryResult<InfiniteData<ItemPage>>
+export type PagedQuery<ItemPage extends Page> = UseInfiniteQueryResult<InfiniteData<ItemPage>> & {
+  /** Changes with the search text and the filters. */
+  queryHash: string
+}
 
 interface PagedQueryOptions<ItemPage> {
   queryKey: QueryKey
@@ -20,11 +29,13 @@ export const usePagedQuery = <ItemPage extends Page>({
   queryKey,
   fetchPage,
   isPersisted = false,
-}: PagedQueryOptions<ItemPage>): PagedQuery<ItemPage> =>
-  useInfiniteQuery<ItemPage, Error, InfiniteData<ItemPage>, QueryKey, string | null>({
+}: PagedQueryOptions<ItemPage>): PagedQuery<ItemPage> => ({
+  queryHash: hashKey(queryKey),
+  ...useInfiniteQuery<ItemPage, Error, InfiniteData<ItemPage>, QueryKey, string | null>({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...(isPersisted && PERSISTED_QUERY),
-  })
+  }),
+})

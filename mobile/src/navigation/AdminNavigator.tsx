@@ -31,6 +31,7 @@ import ReplaceTagScreen from '@/screens/common/vehicles/ReplaceTagScreen'
 import VehicleDetailScreen from '@/screens/common/vehicles/VehicleDetailScreen'
 import VehicleEditScreen from '@/screens/common/vehicles/VehicleEditScreen'
 import VehicleHistoryScreen from '@/screens/common/vehicles/VehicleHistoryScreen'
+import CashCountScreen from '@/screens/incharge/CashCountScreen'
 
 import type { Destination } from './Destination'
 import HomeDrawer from './HomeDrawer'
@@ -93,6 +94,7 @@ const AdminNavigator = (): ReactNode => (
     <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
     <Stack.Screen name="FillCorrection" component={FillCorrectionScreen} />
+    <Stack.Screen name="CashCount" component={CashCountScreen} />
     <Stack.Screen name="HandoverDetail" component={HandoverDetailScreen} />
   </RoleStack>
 )

@@ -43,6 +43,11 @@ export const endSession = (signOutReason: SignOutReason | null = null): void => 
   useSessionStore.setState({ ...SIGNED_OUT_STATE, signOutReason })
 }
 
+/** Continues with another session of the same user, without leaving the current screen. */
+export const replaceToken = (token: string): void => {
+  useSessionStore.setState({ token })
+}
+
 export const selectLocation = (selectedLocationId: string): void => {
   useSessionStore.setState({ selectedLocationId })
 }

@@ -15,7 +15,7 @@ export const MAX_AMOUNT_MINOR = 10 ** 13
 /** Ungrouped, grouped in thousands (5,250) or grouped the Indian way (1,00,000), then optional decimals. */
 const AMOUNT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d*))?$/
 
-const convertToMajor = (amountMinor: number, currency: Currency): BigNumber =>
+export const convertToMajor = (amountMinor: number, currency: Currency): BigNumber =>
   new BigNumber(amountMinor).shiftedBy(-currency.exponent)
 
 const formatWithUnit = (amountMinor: number, currency: Currency, unit: string): string =>

@@ -3,6 +3,7 @@ import * as Linking from 'expo-linking'
 
 import { env } from '@/config/env'
 import type { Device } from '@/device/Device'
+import { generateClientKey } from '@/utils/clientKey'
 
 import { createCrashReporter } from './crashReporter'
 import DatePicker from './DatePicker'
@@ -22,8 +23,10 @@ export const nativeDevice: Device = {
   DatePicker,
   playHaptics,
   keepScreenAwake: () => {
-    void activateKeepAwakeAsync()
-    return () => void deactivateKeepAwake()
+    // With a shared tag, the screen that loses focus would release the lock of the one that gains it.
+    const tag = generateClientKey()
+    void activateKeepAwakeAsync(tag)
+    return () => void deactivateKeepAwake(tag)
   },
   openSettings: () => Linking.openSettings(),
   dialPhone: async (phoneNumber) => {
