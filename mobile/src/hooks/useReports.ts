@@ -16,7 +16,11 @@ interface SalesReportOptions {
   isPersisted: boolean
 }
 
-export const useSalesReport = ({ period, locationId, isPersisted }: SalesReportOptions): UseQueryResult<SalesReport> => {
+export const useSalesReport = ({
+  period,
+  locationId,
+  isPersisted,
+}: SalesReportOptions): UseQueryResult<SalesReport> => {
   const { locations } = useCurrentUser()
   const timeZones = locations.filter(({ id }) => !locationId || id === locationId).map(({ timeZone }) => timeZone)
   const range = resolvePeriod(period, getBusinessDate(useCurrentTime(), timeZones))

@@ -31,6 +31,8 @@ export const formatAuditCaption = ({ at, locationName, timeZone }: AuditLogEntry
   const locationTime = formatTime(at, timeZone)
   return joinDetails(
     phoneTime,
-    locationTime === phoneTime ? locationName : t('audit.timeAtLocation', { time: locationTime, location: locationName }),
+    locationTime === phoneTime
+      ? locationName
+      : t('audit.timeAtLocation', { time: locationTime, location: locationName }),
   )
 }

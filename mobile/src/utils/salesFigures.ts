@@ -3,7 +3,7 @@ import BigNumber from 'bignumber.js'
 import { i18n, t } from '@/lang/i18n'
 import type { SalesTotals } from '@/services/generated'
 
-import type { Currency } from './money'
+import { convertToMajor, type Currency } from './money'
 import { formatKilograms, formatNumber } from './quantity'
 import { joinDetails } from './text'
 
@@ -28,7 +28,7 @@ export const formatSalesVolume = ({ quantityKg, fillCount }: SalesTotals): strin
 
 /** `1.2M` or `850K`: two significant digits, for chart labels. */
 export const formatCompactAmount = (amountMinor: number, currency: Currency): string =>
-  i18n.numberToHuman(new BigNumber(amountMinor).shiftedBy(-currency.exponent).toFixed(), {
+  i18n.numberToHuman(convertToMajor(amountMinor, currency).toFixed(), {
     precision: 2,
     format: '%n%u',
     units: 'reports.chart.units',

@@ -7,10 +7,10 @@ import Touchable from '@/components/Touchable'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AuditLogEntry } from '@/services/generated'
-import { spacing } from '@/theme/layout'
+import { layout, spacing } from '@/theme/layout'
 import { formatAuditAmount, formatAuditSentence } from '@/utils/auditEntries'
-import { formatRecentTime } from '@/utils/dates'
-import { capitalizeText, joinDetails } from '@/utils/text'
+import { formatDateTime, formatRecentTime } from '@/utils/dates'
+import { capitalizeText } from '@/utils/text'
 
 import AuditIcon from './AuditIcon'
 import FieldChangeLine from './FieldChangeLine'
@@ -23,7 +23,7 @@ interface AuditRowProps {
 }
 
 const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
-  const { changes, reason, receiptNo } = entry.details
+  const { changes, effectiveFrom, reason, receiptNo } = entry.details
   const amountText = formatAuditAmount(entry, useCurrency())
 
   const content = (
@@ -34,13 +34,25 @@ const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
           {formatAuditSentence(entry)}
         </Text>
         {amountText !== null && <Text variant="label">{amountText}</Text>}
+        {effectiveFrom ? (
+          <Text variant="secondary">
+            {t('audit.effectiveFrom', { time: formatDateTime(effectiveFrom, entry.timeZone) })}
+          </Text>
+        ) : null}
         {changes.map((change) => (
           <FieldChangeLine key={change.field} action={entry.action} change={change} />
         ))}
         {reason ? <Text variant="secondary">{t('audit.reason', { reason })}</Text> : null}
-        <Text variant="small" color="textMuted">
-          {joinDetails(caption ?? capitalizeText(formatRecentTime(entry.at, entry.timeZone)), receiptNo)}
-        </Text>
+        <View style={styles.footer}>
+          <Text variant="small" color="textMuted" style={layout.shrink}>
+            {caption ?? capitalizeText(formatRecentTime(entry.at, entry.timeZone))}
+          </Text>
+          {receiptNo !== null && (
+            <Text variant="small" color="textMuted" style={layout.shrink}>
+              {receiptNo}
+            </Text>
+          )}
+        </View>
       </View>
       {onPress && (
         <View style={styles.chevron}>
@@ -57,6 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
   body: { flex: 1, gap: 2 },
   sentence: { fontSize: 15, lineHeight: 20 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   chevron: { alignSelf: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
 })
 

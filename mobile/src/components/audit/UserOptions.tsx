@@ -26,7 +26,9 @@ const UserOptions = ({ selectedUser, onSelect }: UserOptionsProps): ReactNode =>
   return (
     <>
       <SearchField placeholder={t('users.search')} value={search.text} onChangeText={search.setText} />
-      {!search.q && <OptionRow label={t('audit.everyone')} isSelected={!selectedUser} onPress={() => onSelect(undefined)} />}
+      {!search.q && (
+        <OptionRow label={t('audit.everyone')} isSelected={!selectedUser} onPress={() => onSelect(undefined)} />
+      )}
       {users?.map((user) => (
         <OptionRow
           key={user.id}
@@ -39,10 +41,19 @@ const UserOptions = ({ selectedUser, onSelect }: UserOptionsProps): ReactNode =>
       {users?.length === 0 && <Banner tone="info" icon="magnify" text={t('common.noMatchTitle')} />}
       {query.isPending && <Spinner />}
       {query.isError && (
-        <Banner tone="error" text={getErrorText(query.error)} action={{ label: t('common.retry'), onPress: query.refetch }} />
+        <Banner
+          tone="error"
+          text={getErrorText(query.error)}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
       )}
       {query.hasNextPage && (
-        <Button variant="text" label={t('common.loadMore')} isBusy={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+        <Button
+          variant="text"
+          label={t('common.loadMore')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
       )}
     </>
   )

@@ -20,6 +20,7 @@ export const audit = {
     user: 'Users',
     tag_batch: 'Tags',
   },
+  effectiveFrom: 'From %{time}, station time',
   reason: '“%{reason}”',
   changeDescription: '%{label} changed from %{oldText} to %{newText}',
   fields: {

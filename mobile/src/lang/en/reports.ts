@@ -11,8 +11,8 @@ export const reports = {
     down: 'Down %{percent}%',
     flat: 'No change',
     baseline: {
-      one: 'Day before, to the same point: %{amount}',
-      other: '%{count} days before, to the same point: %{amount}',
+      one: 'Previous day, to the same point: %{amount}',
+      other: 'Previous %{count} days, to the same point: %{amount}',
     },
   },
   chart: {
@@ -36,7 +36,7 @@ export const reports = {
     empty: 'Nothing needs attention',
     testsOverdue: { one: '1 cylinder test overdue', other: '%{count} cylinder tests overdue' },
     testsDue: { one: '1 cylinder test due in 30 days', other: '%{count} cylinder tests due in 30 days' },
-    accounts: { one: '1 account near its limit or low', other: '%{count} accounts near their limit or low' },
+    accounts: { one: '1 account running low on funds', other: '%{count} accounts running low on funds' },
     prices: { one: '1 location without a price', other: '%{count} locations without a price' },
     handovers: { one: '1 short handover in the last 7 days', other: '%{count} short handovers in the last 7 days' },
     voids: { one: '1 receipt voided in the last 7 days', other: '%{count} receipts voided in the last 7 days' },

@@ -46,7 +46,12 @@ const AuditLogScreen = (): ReactNode => {
         }
         emptyState={
           user || entity || range ? (
-            <StateView icon="magnify" tone="neutral" title={t('common.noMatchTitle')} message={t('audit.noMatchMessage')}>
+            <StateView
+              icon="magnify"
+              tone="neutral"
+              title={t('common.noMatchTitle')}
+              message={t('audit.noMatchMessage')}
+            >
               <Button variant="outlined" label={t('audit.clearFilters')} onPress={clearFilters} />
             </StateView>
           ) : (

@@ -39,7 +39,11 @@ const ActivityScreen = (): ReactNode => {
           </>
         }
         emptyState={
-          <StateView icon="history" title={t('reports.activity.emptyTitle')} message={t('reports.activity.emptyMessage')} />
+          <StateView
+            icon="history"
+            title={t('reports.activity.emptyTitle')}
+            message={t('reports.activity.emptyMessage')}
+          />
         }
         getSectionTitle={({ at }) => formatDayHeading(at, timeZone)}
         renderRow={(entry) => <LinkedAuditRow entry={entry} caption={formatTime(entry.at, timeZone)} />}

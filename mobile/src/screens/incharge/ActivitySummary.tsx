@@ -36,7 +36,9 @@ const ActivitySummary = ({ report, timeZone }: ActivitySummaryProps): ReactNode 
   const { totals, series, vehiclesInsideCount } = report
   const date = getSeriesRange(series).endDate
   const title =
-    date === getToday(timeZone) ? t('reports.activity.salesToday') : t('reports.activity.salesOn', { date: formatShortDate(date) })
+    date === getToday(timeZone)
+      ? t('reports.activity.salesToday')
+      : t('reports.activity.salesOn', { date: formatShortDate(date) })
 
   return (
     <>

@@ -37,10 +37,10 @@ const BreakdownCard = ({ title, rows }: BreakdownCardProps): ReactNode => {
   const renderRow = ({ id, name, locationName, totals }: BreakdownRow): ReactNode => (
     <View key={id} accessible style={styles.row}>
       <View style={styles.heading}>
-        <Text variant="secondary" weight="medium" style={styles.name}>
+        <Text variant="secondary" weight="medium" style={layout.shrink}>
           {name}
         </Text>
-        <Text variant="label" tabular>
+        <Text variant="label" align="right" tabular style={styles.amount}>
           {formatMoney(totals.amountMinor, currency)}
         </Text>
       </View>
@@ -81,7 +81,7 @@ const BreakdownCard = ({ title, rows }: BreakdownCardProps): ReactNode => {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  amount: { flexGrow: 1 },
   toggle: { marginVertical: -spacing.md },
 })
 

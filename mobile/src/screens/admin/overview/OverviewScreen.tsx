@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react'
 
 import Banner from '@/components/Banner'
+import ChartSkeleton from '@/components/charts/ChartSkeleton'
 import ErrorView from '@/components/ErrorView'
 import OfflineBanner from '@/components/OfflineBanner'
 import OptionSheet from '@/components/OptionSheet'
 import Screen from '@/components/Screen'
 import ScrollContent from '@/components/ScrollContent'
 import SectionTitle from '@/components/SectionTitle'
-import ChartSkeleton from '@/components/charts/ChartSkeleton'
 import { useAttentionReport, useSalesReport, useSetupReport } from '@/hooks/useReports'
 import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
@@ -49,7 +49,9 @@ const OverviewScreen = (): ReactNode => {
     <>
       <PeriodChips period={period} onChange={setPeriod} />
       {sales.isPending && <ChartSkeleton />}
-      {sales.isLoadingError && <ErrorView title={t('reports.loadError')} error={sales.error} onRetry={refetchReports} />}
+      {sales.isLoadingError && (
+        <ErrorView title={t('reports.loadError')} error={sales.error} onRetry={refetchReports} />
+      )}
       {sales.data && <SalesCard report={sales.data} />}
       {sales.data && hasFills && <PaymentCard rows={sales.data.byPaymentType} />}
       {attention.data && (
@@ -72,7 +74,9 @@ const OverviewScreen = (): ReactNode => {
   return (
     <Screen
       title={t('common.destinations.overview')}
-      subtitle={hasSeveralLocations ? locationOptions.find(({ value }) => value === locationId)?.label : locations[0]?.name}
+      subtitle={
+        hasSeveralLocations ? locationOptions.find(({ value }) => value === locationId)?.label : locations[0]?.name
+      }
       onLocationPress={hasSeveralLocations ? () => setIsLocationSheetOpen(true) : undefined}
     >
       <OfflineBanner query={queries.find((query) => query.isRefetchError) ?? sales} />

@@ -14,7 +14,7 @@ interface PeriodChipsProps {
 }
 
 const PeriodChips = ({ period, onChange }: PeriodChipsProps): ReactNode => (
-  <ChipRow>
+  <ChipRow wraps={typeof period !== 'number'}>
     {DAY_COUNTS.map((dayCount) => (
       <Chip
         key={dayCount}

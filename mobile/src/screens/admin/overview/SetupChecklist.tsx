@@ -75,7 +75,11 @@ const SetupChecklist = ({ report }: SetupChecklistProps): ReactNode => {
         titleColor={isDone ? 'textMuted' : 'text'}
         subtitle={isDone ? t('common.done') : hint}
         leading={
-          isDone ? <IconCircle icon="check" tone="success" /> : <IconCircle icon={icon} tone={openScreen ? 'primary' : 'neutral'} />
+          isDone ? (
+            <IconCircle icon="check" tone="success" />
+          ) : (
+            <IconCircle icon={icon} tone={openScreen ? 'primary' : 'neutral'} />
+          )
         }
         hasChevron
         onPress={openScreen ?? openLocationForm}
