@@ -5,8 +5,21 @@ import { textVariants } from '@/theme/typography'
 
 import Text, { type TextProps } from './Text'
 
-// The mean advance of Inter Bold's digits, capitals and separators, as a fraction of the font size.
-const CHARACTER_WIDTH_EM = 0.68
+// Upper bounds of Inter Bold's character widths, as a fraction of the font size.
+const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
+  [/[.,\s]/, 0.34],
+  [/[-I]/, 0.48],
+  [/\d/, 0.68],
+  [/[MW]/, 1.04],
+]
+const OTHER_CHARACTER_WIDTH_EM = 0.78
+
+const estimateWidthEm = (text: string): number =>
+  Array.from(text)
+    .map(
+      (character) => CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? OTHER_CHARACTER_WIDTH_EM,
+    )
+    .reduce((total, width) => total + width, 0)
 
 interface FittedTextProps extends Pick<TextProps, 'color' | 'align' | 'role'> {
   variant: 'title' | 'display' | 'hero'
@@ -17,7 +30,7 @@ interface FittedTextProps extends Pick<TextProps, 'color' | 'align' | 'role'> {
 const FittedText = ({ variant, children, ...textProps }: FittedTextProps): ReactNode => {
   const [width, setWidth] = useState<number>()
   const maxFontSize = textVariants[variant].fontSize
-  const fontSize = width ? Math.min(maxFontSize, width / (children.length * CHARACTER_WIDTH_EM)) : maxFontSize
+  const fontSize = width ? Math.min(maxFontSize, width / estimateWidthEm(children)) : maxFontSize
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
