@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   'nanoid',
+  'html-element-attributes',
 ]
 
 const buildProject = (platform) => ({

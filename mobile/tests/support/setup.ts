@@ -1,3 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+
+import { resetStores } from './zustandMock'
+
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'))
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,3 +17,22 @@ jest.mock(
 )
 // The preset's mock returns constant bytes, which would make every clientKey identical.
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }))
+jest.mock('zustand', () => ({ ...jest.requireActual('zustand'), create: jest.requireActual('./zustandMock').create }))
+// FlashList renders no row until it has measured itself. Its own jestSetup names an export that 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}))
+// The drawer library reads the deprecated InteractionManager on import, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce')
+
+configure({ asyncUtilTimeout: 15_000 })
+
+beforeEach(async () => {
+  // Responses arrive over a real socket, so the updates that they cause cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+  resetStores()
+  await AsyncStorage.clear()
+})
