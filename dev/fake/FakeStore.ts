@@ -21,6 +21,7 @@ export class FakeStore {
   accounts: api.AccountDetail[] = []
   accountEntries: api.LedgerEntry[] = []
   vehicles: FakeVehicle[] = []
+  replacedTagPayloads: string[] = []
   gateEntries: api.GateEntrySummary[] = []
   receipts: api.ReceiptDetail[] = []
   photosByUrl = new Map<string, Uint8Array<ArrayBuffer>>()

@@ -33,13 +33,14 @@ export const createGateRoutes = (store: FakeStore): Hono<FakeEnv> => {
         [tagPayload, tagShortCode].includes(scannedCode),
       )
       const gateEntry = listOpenEntries(locationId).find(({ vehicleId }) => vehicleId === vehicle?.id) ?? null
+      const isReplaced = store.replacedTagPayloads.includes(scannedCode)
       return context.json<api.VehicleScan>({
         ...(vehicle
           ? describeVehicle(vehicle, gateEntry !== null)
-          : { result: 'unregistered', vehicle: null, account: null }),
+          : { result: isReplaced ? 'tag_replaced' : 'unregistered', vehicle: null, account: null }),
         tag: vehicle
           ? { state: 'linked', payload: vehicle.tagPayload, shortCode: vehicle.tagShortCode }
-          : { state: 'unused', payload: scannedCode, shortCode: null },
+          : { state: isReplaced ? 'replaced' : 'unused', payload: scannedCode, shortCode: null },
         gateEntry,
         isInUserLocations: context.var.user.locationIds.some((id) => id === vehicle?.locationId),
         pricePerKgMinor: getPrice(locationId),
