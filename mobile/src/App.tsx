@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import ConfirmDialog from '@/components/ConfirmDialog'
+import ErrorBoundary from '@/components/ErrorBoundary'
 import QueryProvider from '@/components/QueryProvider'
 import ToastHost from '@/components/ToastHost'
 import type { Device } from '@/device/Device'
@@ -34,12 +35,14 @@ const App = ({ device }: AppProps): ReactNode => {
           <KeyboardProvider>
             <ThemeProvider>
               <StatusBar style="light" />
-              {/* A new user, role or set of locations starts with an empty cache on their home screen. */}
-              <QueryProvider key={accessScope} accessScope={accessScope}>
-                <RootNavigator />
-              </QueryProvider>
-              <ConfirmDialog />
-              <ToastHost />
+              <ErrorBoundary onError={device.crashReporter.reportError}>
+                {/* A new user, role or set of locations starts with an empty cache on their home screen. */}
+                <QueryProvider key={accessScope} accessScope={accessScope}>
+                  <RootNavigator />
+                </QueryProvider>
+                <ConfirmDialog />
+                <ToastHost />
+              </ErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
