@@ -13,7 +13,8 @@ const QueryProvider = ({ accessScope, children }: QueryProviderProps): ReactNode
   const [queryClient] = useState(createQueryClient)
   const [persistOptions] = useState(() => createPersistOptions(accessScope))
 
-  useEffect(() => () => queryClient.clear(), [queryClient])
+  // Deferred until the persister has unsubscribed, or it would store the emptied cache.
+  useEffect(() => () => queueMicrotask(() => queryClient.clear()), [queryClient])
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

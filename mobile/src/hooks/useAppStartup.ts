@@ -6,23 +6,27 @@ import { useEffect, useState } from 'react'
 import type { Device } from '@/device/Device'
 import { configureApiClient } from '@/services/axiosInstance'
 import { restoreSession, subscribeToSession } from '@/services/SessionService'
+import { restoreDrafts } from '@/stores/draftStore'
 import { fontAssets } from '@/theme/typography'
 
 void SplashScreen.preventAutoHideAsync()
 
-/** Loads the fonts and the stored session behind the splash screen. Returns true once the app can render. */
+/** Loads the fonts, the session and the drafts behind the splash screen. Returns true once the app can render. */
 export const useAppStartup = (device: Device): boolean => {
   const [isReady, setIsReady] = useState(false)
 
   useEffect(() => {
     configureApiClient(device.apiUrl)
     const unsubscribe = subscribeToSession(device)
-    void Promise.all([loadAsync({ ...fontAssets, ...MaterialCommunityIcons.font }), restoreSession(device)])
-      .catch(device.crashReporter.reportError)
-      .then(() => {
-        setIsReady(true)
-        SplashScreen.hide()
-      })
+    const tasks = [
+      loadAsync({ ...fontAssets, ...MaterialCommunityIcons.font }),
+      restoreSession(device),
+      restoreDrafts(),
+    ]
+    void Promise.all(tasks.map((task) => task.catch(device.crashReporter.reportError))).then(() => {
+      setIsReady(true)
+      SplashScreen.hide()
+    })
     return unsubscribe
   }, [device])
 

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 
-import { setOffline } from '@/stores/connectionStore'
+import { setInBackground, setOffline } from '@/stores/connectionStore'
 
 // The reachability probe would contact a third-party host.
 NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -22,7 +22,11 @@ export const useConnectionMonitor = (): void => {
   )
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports `inactive` under a system dialog, while the app is still on screen.
+      focusManager.setFocused(state !== 'background')
+      setInBackground(state === 'background')
+    })
     return () => subscription.remove()
   }, [])
 }

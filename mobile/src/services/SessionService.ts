@@ -1,8 +1,11 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { Image } from 'expo-image'
 
 import type { Device } from '@/device/Device'
+import { t } from '@/lang/i18n'
 import { resolveConfirmation } from '@/stores/confirmationStore'
 import { endSession, getAccessScope, useSessionStore } from '@/stores/sessionStore'
+import { showToast } from '@/utils/toast'
 
 import * as api from './generated'
 import { deletePersistedQueries } from './queryPersistence'
@@ -17,26 +20,40 @@ export const refreshCurrentUser = async (): Promise<api.CurrentUser> => {
   const { data: user } = await api.getCurrentUser()
   const knownUser = useSessionStore.getState().user
   if (user.id === knownUser?.id && user.accessVersion >= knownUser.accessVersion) {
-    useSessionStore.setState({ user })
+    // An unchanged user keeps its identity, so a refetch re-renders no screen.
+    useSessionStore.setState({ user: replaceEqualDeep(knownUser, user) })
   }
   return user
 }
 
-/** Signs out on this phone, also when the server cannot be reached to revoke the session. */
+/** Requests `/me` for its effects: the interceptors apply a refusal or a missing response. */
+export const recheckSession = (): void => {
+  refreshCurrentUser().catch(() => undefined)
+}
+
+/** Signs out on this phone at once, and then revokes the session if the server can be reached. */
 export const signOut = async (): Promise<void> => {
-  await api.signOut().catch(() => undefined)
+  const headers = getAuthHeaders()
   endSession()
+  await api.signOut({ headers }).catch(() => undefined)
 }
 
 /** Loads the stored session without a request, so the app also starts offline. */
 export const restoreSession = async (device: Device): Promise<void> => {
-  const [token] = await Promise.all([device.tokenStorage.getToken(), useSessionStore.persist.rehydrate()])
+  const [token] = await Promise.all([
+    // An unreadable token counts as none. Android cannot decrypt it after a keystore reset.
+    device.tokenStorage.getToken().catch((error: unknown) => {
+      device.crashReporter.reportError(error)
+      return null
+    }),
+    useSessionStore.persist.rehydrate(),
+  ])
   if (token && useSessionStore.getState().user) {
     useSessionStore.setState({ token })
   } else {
+    endSession()
     // The iOS keychain keeps a token across a reinstall, while the stored user is gone.
     await device.tokenStorage.setToken(null)
-    endSession()
   }
 }
 
@@ -55,5 +72,8 @@ export const subscribeToSession = (device: Device): (() => void) =>
     }
     if (previousSession.user && getAccessScope(session) !== getAccessScope(previousSession)) {
       void clearUserData(device)
+      if (session.user?.id === previousSession.user.id) {
+        showToast(t('auth.accessChanged'))
+      }
     }
   })

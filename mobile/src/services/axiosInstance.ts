@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse, type InternalAxiosRequestConfig, isAxiosError } from 'axios'
+import axios, { type AxiosResponse, type InternalAxiosRequestConfig, isAxiosError, isCancel } from 'axios'
 import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry'
 
 import { setOffline } from '@/stores/connectionStore'
@@ -6,7 +6,7 @@ import { endSession, useSessionStore } from '@/stores/sessionStore'
 
 import { convertAxiosError, isConnectionError } from './ApiError'
 import { client } from './generated/client.gen'
-import { getAuthHeaders, refreshCurrentUser } from './SessionService'
+import { getAuthHeaders, recheckSession } from './SessionService'
 
 /** Covers a request together with its retries. */
 const REQUEST_TIMEOUT_MS = 10_000
@@ -16,17 +16,13 @@ const ACCESS_VERSION_HEADER = 'fillgate-access-version'
 const isCurrentSession = (config: InternalAxiosRequestConfig | undefined): boolean =>
   config?.headers.Authorization === getAuthHeaders().Authorization
 
-const refreshAccessRights = (): void => {
-  // After a failure the versions still differ, so the next response starts another attempt.
-  refreshCurrentUser().catch(() => undefined)
-}
-
 const handleResponse = (response: AxiosResponse): AxiosResponse => {
   setOffline(false)
   const knownVersion = useSessionStore.getState().user?.accessVersion ?? 0
   const hasNewRights = Number(response.headers[ACCESS_VERSION_HEADER]) > knownVersion
   if (hasNewRights && isCurrentSession(response.config) && !response.config.url?.endsWith('/me')) {
-    refreshAccessRights()
+    // After a failure the versions still differ, so the next response starts another attempt.
+    recheckSession()
   }
   return response
 }
@@ -37,12 +33,14 @@ const handleError = (error: unknown): never => {
     throw error
   }
   const apiError = convertAxiosError(error)
-  setOffline(isConnectionError(apiError))
+  if (!isCancel(error)) {
+    setOffline(isConnectionError(apiError))
+  }
   if (isCurrentSession(error.config)) {
     if (apiError.code === 'unauthenticated' || apiError.code === 'account_disabled') {
       endSession(apiError.code)
     } else if (apiError.code === 'forbidden') {
-      refreshAccessRights()
+      recheckSession()
     }
   }
   throw apiError

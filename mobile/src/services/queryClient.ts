@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query'
+import { type Query, QueryClient } from '@tanstack/react-query'
 
 import type { Entity } from './generated'
 
@@ -15,12 +15,13 @@ const TOPICS_BY_QUERY_ROOT = {
   accounts: ['account', 'fill'],
   handovers: ['cash_handover', 'fill'],
   reports: ['user', 'location', 'tag_batch', 'vehicle', 'gate_entry', 'fill', 'account', 'cash_handover'],
+  setupReport: ['user', 'location', 'tag_batch', 'vehicle'],
   audit: ['user', 'location', 'tag_batch', 'vehicle', 'gate_entry', 'fill', 'account', 'cash_handover'],
   // A scan is fetched when the user scans, never in the background.
   scans: [],
 } satisfies Record<string, Entity[]>
 
-type QueryRoot = keyof typeof TOPICS_BY_QUERY_ROOT
+export type QueryRoot = keyof typeof TOPICS_BY_QUERY_ROOT
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -39,8 +40,9 @@ export const createQueryClient = (): QueryClient =>
     },
   })
 
+export const dependsOnTopics = ({ queryKey: [root] }: Query, topics: Entity[]): boolean =>
+  TOPICS_BY_QUERY_ROOT[root].some((topic) => topics.includes(topic))
+
 /** Refetches the visible queries that depend on `topics`, and marks the others stale. */
 export const invalidateTopics = (queryClient: QueryClient, topics: Entity[]): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [root] }) => TOPICS_BY_QUERY_ROOT[root].some((topic) => topics.includes(topic)),
-  })
+  queryClient.invalidateQueries({ predicate: (query) => dependsOnTopics(query, topics) })

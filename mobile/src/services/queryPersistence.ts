@@ -1,32 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
+import * as z from 'zod'
 
 import { getAccessScope, useSessionStore } from '@/stores/sessionStore'
 
 import { version as appVersion } from '../../package.json'
 
 const STORAGE_KEY = 'fillgate.queries'
-const MAX_SCAN_COUNT = 500
+
+const pagedDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) })
 
 /** Spread into the options of a query that must be readable offline: home data and scans only. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity }
 
 export const deletePersistedQueries = (): Promise<void> => AsyncStorage.removeItem(STORAGE_KEY)
 
+/** Android cannot read a stored value over 2 MB, and every restored page would be refetched at startup. */
+const keepFirstPage = (data: unknown): unknown => {
+  const pagedData = pagedDataSchema.safeParse(data).data
+  return pagedData ? { pages: pagedData.pages.slice(0, 1), pageParams: pagedData.pageParams.slice(0, 1) } : data
+}
+
 const serializeClient = (client: PersistedClient): string => {
-  const { queries } = client.clientState
-  const homeQueries = queries.filter(({ queryKey }) => queryKey[0] !== 'scans')
-  const recentScans = queries
-    .filter(({ queryKey }) => queryKey[0] === 'scans')
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_SCAN_COUNT)
   // A failed refetch leaves an error beside the data; only the data is restored.
-  const storedQueries = [...homeQueries, ...recentScans].map((query) => ({
+  const queries = client.clientState.queries.map(({ state, ...query }) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: { ...state, data: keepFirstPage(state.data), status: 'success', error: null, fetchFailureReason: null },
   }))
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries: storedQueries } })
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
 export const createPersistOptions = (accessScope: string): PersistQueryClientProviderProps['persistOptions'] => ({
