@@ -8,6 +8,8 @@ import {
 
 import { PERSISTED_QUERY } from '@/services/queryPersistence'
 
+import { useIsTabSelected } from './useIsTabSelected'
+
 export interface Page<Item = unknown> {
   items: Item[]
   nextCursor: string | null
@@ -34,6 +36,7 @@ export const usePagedQuery = <ItemPage extends Page>({
   ...useInfiniteQuery<ItemPage, Error, InfiniteData<ItemPage>, QueryKey, string | null>({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
+    subscribed: useIsTabSelected(),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...(isPersisted && PERSISTED_QUERY),
