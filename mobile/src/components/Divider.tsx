@@ -14,9 +14,11 @@ const Divider = ({ dashed }: DividerProps): ReactNode => {
   const { border } = useColors()
 
   return dashed ? (
-    <Svg width="100%" height={2} style={styles.dashed}>
-      <Line x1={0} x2="100%" y1={1} y2={1} stroke={border} strokeWidth={1.5} strokeDasharray="4 3" />
-    </Svg>
+    <View style={styles.dashed}>
+      <Svg width="100%" height={2}>
+        <Line x1={0} x2="100%" y1={1} y2={1} stroke={border} strokeWidth={1.5} strokeDasharray="4 3" />
+      </Svg>
+    </View>
   ) : (
     <View style={[styles.solid, { backgroundColor: border }]} />
   )
