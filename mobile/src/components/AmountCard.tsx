@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { ColorName } from '@/theme/colors'
-import { spacing } from '@/theme/layout'
+import { layout, spacing } from '@/theme/layout'
 
 import Button, { type ButtonProps } from './Button'
 import Card from './Card'
@@ -20,7 +20,7 @@ interface AmountCardProps extends PropsWithChildren {
 
 /** A card that leads with one large amount. */
 const AmountCard = ({ label, amountText, amountColor, caption, action, children }: AmountCardProps): ReactNode => (
-  <Card>
+  <Card style={layout.stack}>
     <View accessible>
       <Text variant="secondary" color="textMuted">
         {label}

@@ -25,7 +25,11 @@ export const formatBalance = (
     ? t('accounts.balance.inCredit', { amount: format(-balanceMinor, currency) })
     : format(balanceMinor, currency)
 
-export const getFundsWarning = ({ kind, availableMinor, needsAttention }: AccountSummary): FundsWarning | null => {
+export const getFundsWarning = ({
+  kind,
+  availableMinor,
+  needsAttention,
+}: Pick<AccountSummary, 'kind' | 'availableMinor' | 'needsAttention'>): FundsWarning | null => {
   if (!needsAttention) {
     return null
   }
@@ -43,3 +47,7 @@ export const calculateBalanceAfter = (
   const isRepayment = entry.kind === 'topup' && account.kind === 'credit'
   return account.balanceMinor + (isRepayment ? -entry.amountMinor : entry.amountMinor)
 }
+
+/** Returns the used fraction of the credit limit, from 0 to 1. */
+export const calculateCreditUsage = (balanceMinor: number, creditLimitMinor: number): number =>
+  balanceMinor > 0 ? balanceMinor / Math.max(balanceMinor, creditLimitMinor) : 0

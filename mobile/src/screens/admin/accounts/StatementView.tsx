@@ -7,6 +7,7 @@ import PagedList from '@/components/PagedList'
 import ScrollContent from '@/components/ScrollContent'
 import StateView from '@/components/StateView'
 import { useAccountStatement } from '@/hooks/useAccounts'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { useCurrency, useCurrentUser } from '@/hooks/useSession'
 import { shareApiFile, useShareAction } from '@/hooks/useShareAction'
 import { t } from '@/lang/i18n'
@@ -14,9 +15,9 @@ import * as AccountService from '@/services/AccountService'
 import type { AccountOption } from '@/services/generated'
 import { layout } from '@/theme/layout'
 import type { DateRange } from '@/utils/dates'
+import { getBusinessDate } from '@/utils/reportPeriods'
 import { buildStatementFileName, getStatementRange, type StatementPeriod } from '@/utils/statement'
 import { buildStatementHtml } from '@/utils/statementHtml'
-import { getLatestBusinessDate } from '@/utils/timeZones'
 
 import EntryRow from './EntryRow'
 import StatementPeriodChips from './StatementPeriodChips'
@@ -28,9 +29,10 @@ interface StatementViewProps {
 
 const StatementView = ({ account }: StatementViewProps): ReactNode => {
   const currency = useCurrency()
-  const { locations } = useCurrentUser()
+  const timeZones = useCurrentUser().locations.map(({ timeZone }) => timeZone)
+  const today = getBusinessDate(useCurrentTime(), timeZones)
   const [period, setPeriod] = useState<StatementPeriod | DateRange>('thisMonth')
-  const range = typeof period === 'string' ? getStatementRange(period, getLatestBusinessDate(locations)) : period
+  const range = typeof period === 'string' ? getStatementRange(period, today) : period
   const query = useAccountStatement(account.id, range)
   const statement = query.data?.pages[0]
   const periodChips = <StatementPeriodChips value={period} onChange={setPeriod} />

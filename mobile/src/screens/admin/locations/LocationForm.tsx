@@ -105,7 +105,7 @@ const LocationForm = ({ location }: LocationFormProps): ReactNode => {
         name="code"
         label={t('locations.form.code')}
         helperText={t(location?.isCodeLocked ? 'errors.location_code_locked' : 'locations.form.codeHelp')}
-        editable={!location?.isCodeLocked}
+        disabled={location?.isCodeLocked}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

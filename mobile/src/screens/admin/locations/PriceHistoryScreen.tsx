@@ -15,8 +15,6 @@ import type { Tone } from '@/theme/colors'
 import { formatDateTime } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
 
-import { usePriceCancellation } from './usePriceCancellation'
-
 const TONES: Record<PriceStatus, Tone> = {
   scheduled: 'info',
   current: 'success',
@@ -28,7 +26,6 @@ const PriceHistoryScreen = ({ navigation, route }: StackScreenProps<'PriceHistor
   const currency = useCurrency()
   const { data: location } = useLocation(route.params.locationId)
   const query = usePriceHistory(route.params.locationId)
-  const cancelPrice = usePriceCancellation()
 
   return (
     <Screen title={t('locations.price.history')} subtitle={location?.name}>
@@ -55,7 +52,6 @@ const PriceHistoryScreen = ({ navigation, route }: StackScreenProps<'PriceHistor
               name: price.createdByName,
             })}
             trailing={<StatusPill label={t(`locations.price.statuses.${price.status}`)} tone={TONES[price.status]} />}
-            onPress={price.status === 'scheduled' ? () => cancelPrice(price) : undefined}
           />
         )}
       />

@@ -1,0 +1,13 @@
+import { suggestArmLabel, suggestDispenserLabel } from '@/utils/equipment'
+
+it.each([
+  [[], 'Dispenser 1'],
+  [['Dispenser 1', 'dispenser 2'], 'Dispenser 3'],
+  [['North', 'Dispenser 2'], 'Dispenser 1'],
+])('suggests an unused dispenser label after %j', (labels, expectedLabel) => {
+  expect(suggestDispenserLabel(labels.map((label) => ({ label })))).toBe(expectedLabel)
+})
+
+it('suggests the first unused arm letter', () => {
+  expect(suggestArmLabel([{ label: 'Arm A' }, { label: 'Arm C' }])).toBe('Arm B')
+})
