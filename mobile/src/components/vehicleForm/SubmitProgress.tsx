@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import ProgressBar from '@/components/ProgressBar'
 import Text from '@/components/Text'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { t } from '@/lang/i18n'
 import type { UploadProgress } from '@/services/photoSync'
-import { useColors } from '@/theme/ColorsContext'
-import { radius, spacing } from '@/theme/layout'
+import { spacing } from '@/theme/layout'
 import type { FormPhoto } from '@/utils/formPhotos'
 
 interface SubmitProgressProps {
@@ -16,10 +16,9 @@ interface SubmitProgressProps {
 
 /** One bar for the whole submission: the details are its first step, and each new photo is another. */
 const SubmitProgress = ({ photos, progress }: SubmitProgressProps): ReactNode => {
-  const colors = useColors()
   const fileNames = photos.flatMap(({ fileName }) => fileName ?? [])
   const photoNumber = progress ? fileNames.indexOf(progress.fileName) + 1 : 0
-  const percentage = Math.round((100 * (photoNumber + (progress?.fraction ?? 0))) / (fileNames.length + 1))
+  const fraction = (photoNumber + (progress?.fraction ?? 0)) / (fileNames.length + 1)
   const text = progress
     ? t('registration.progress.photo', { number: photoNumber, count: fileNames.length })
     : t('registration.progress.details')
@@ -32,22 +31,19 @@ const SubmitProgress = ({ photos, progress }: SubmitProgressProps): ReactNode =>
       aria-label={text}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percentage}
+      aria-valuenow={Math.round(fraction * 100)}
       style={styles.container}
     >
       <Text variant="secondary" weight="medium" color="textMuted">
         {text}
       </Text>
-      <View style={[styles.bar, { backgroundColor: colors.neutralContainer }]}>
-        <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.brand }]} />
-      </View>
+      <ProgressBar fraction={fraction} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  bar: { height: 6, borderRadius: radius.pill },
 })
 
 export default SubmitProgress
