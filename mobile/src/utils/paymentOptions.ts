@@ -47,7 +47,7 @@ export const buildPaymentOption = (
 export const buildPaymentOptions = (context: PaymentContext): Required<Option<PaymentType>>[] =>
   PAYMENT_TYPES.map((paymentType) => buildPaymentOption(paymentType, context))
 
-/** `Advance: ₦3,000.00 available, enough for 6 kg` */
+/** The funds of `account`, as money and as kilograms at `pricePerKgMinor`. */
 export const formatAvailableFunds = (account: ScannedAccount, pricePerKgMinor: number, currency: Currency): string =>
   t(account.availableMinor > 0 ? 'fill.payment.availableFunds' : 'fill.payment.noFunds', {
     kind: t(`common.paymentTypes.${account.kind}`),

@@ -19,7 +19,7 @@ const FigurePairCard = ({ figures }: FigurePairCardProps): ReactNode => (
   <Card style={styles.card}>
     {figures.map(({ label, value, unit }, index) => (
       <View key={label} accessible style={index > 0 && styles.secondFigure}>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" align={index > 0 ? 'right' : undefined}>
           {label}
         </Text>
         <View style={styles.value}>
@@ -36,8 +36,8 @@ const FigurePairCard = ({ figures }: FigurePairCardProps): ReactNode => (
 )
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 14, paddingVertical: spacing.md },
-  secondFigure: { flexGrow: 1, alignItems: 'flex-end' },
+  card: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: 14, paddingVertical: spacing.md },
+  secondFigure: { flex: 1, alignItems: 'flex-end' },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 })
 

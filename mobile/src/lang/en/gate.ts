@@ -13,7 +13,7 @@ export const gate = {
     suspended: { title: 'Suspended', instruction: 'Do not let this vehicle in' },
     test_overdue: { title: 'Cylinder test overdue', instruction: 'Do not let this vehicle in' },
     not_approved: { title: 'No longer approved', instruction: 'Do not let this vehicle in' },
-    already_inside: { title: 'Already inside.', instruction: 'It was let in and has not been filled' },
+    already_inside: { title: 'Already inside.', instruction: 'It is waiting to be filled' },
     unregistered: { title: 'Tag not registered.', instruction: 'Do not let this vehicle in' },
     tag_replaced: { title: 'This tag was replaced.', instruction: 'It no longer works' },
   },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import Button from '@/components/Button'
 import Screen from '@/components/Screen'
@@ -9,6 +10,7 @@ import { useScreenAwake } from '@/hooks/useScreenAwake'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
 import type { GateEntrySummary } from '@/services/generated'
+import { spacing } from '@/theme/layout'
 
 import GateDecisionView from './GateDecisionView'
 import GateResultCard from './GateResultCard'
@@ -31,17 +33,23 @@ const GateCardScreen = ({ navigation, route }: StackScreenProps<'GateCard'>): Re
       ) : (
         <ScrollContent footer={<Button size="large" label={t('gate.scanNext')} onPress={closeCard} />}>
           <GateResultCard result={scan.result}>
-            <StateView
-              icon="qrcode-remove"
-              tone="neutral"
-              title={t(`gate.unlinkedTag.${tagState}.title`)}
-              message={t(`gate.unlinkedTag.${tagState}.message`)}
-            />
+            <View style={styles.advice}>
+              <StateView
+                icon="qrcode-remove"
+                tone="neutral"
+                title={t(`gate.unlinkedTag.${tagState}.title`)}
+                message={t(`gate.unlinkedTag.${tagState}.message`)}
+              />
+            </View>
           </GateResultCard>
         </ScrollContent>
       )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  advice: { paddingVertical: spacing.xl },
+})
 
 export default GateCardScreen

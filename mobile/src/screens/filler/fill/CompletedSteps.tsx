@@ -26,7 +26,7 @@ const CompletedSteps = ({ vehicle, arm, isLocked, onRescanArm }: CompletedStepsP
   return (
     <RowGroup>
       <View style={[layout.row, styles.row]}>
-        <VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} />
+        <VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} style={styles.leading} />
         <View style={layout.fill}>
           <Text variant="button" weight="bold">
             {vehicle.regNumber}
@@ -43,7 +43,7 @@ const CompletedSteps = ({ vehicle, arm, isLocked, onRescanArm }: CompletedStepsP
         onPress={onRescanArm}
         style={[layout.row, styles.row, styles.armRow]}
       >
-        <View style={styles.armIcon}>
+        <View style={styles.leading}>
           <Icon name="gas-station" color="textMuted" />
         </View>
         <View style={layout.fill}>
@@ -62,8 +62,8 @@ const CompletedSteps = ({ vehicle, arm, isLocked, onRescanArm }: CompletedStepsP
 
 const styles = StyleSheet.create({
   row: { minHeight: size.control, padding: spacing.md },
-  armRow: { paddingVertical: spacing.sm },
-  armIcon: { width: 72, alignItems: 'center' },
+  armRow: { paddingVertical: spacing.xs },
+  leading: { width: 60, height: 46, alignItems: 'center', justifyContent: 'center' },
 })
 
 export default CompletedSteps

@@ -10,7 +10,7 @@ import { useScanLookup } from '@/hooks/useScanLookup'
 import { useActiveLocation } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { ArmScan, ReceiptDetail } from '@/services/generated'
-import type { Confirmation } from '@/stores/confirmationStore'
+import { type Confirmation, resolveConfirmation } from '@/stores/confirmationStore'
 
 import FillNotice from './FillNotice'
 import FundsBanner from './FundsBanner'
@@ -60,6 +60,8 @@ const FillForm = ({ context, onFilled }: FillFormProps): ReactNode => {
 
   const handleFilled = (receipt: ReceiptDetail): void => {
     void playHaptics('success')
+    // The response can arrive while the question about leaving is open.
+    resolveConfirmation(false)
     disableGuard()
     onFilled(receipt)
   }
