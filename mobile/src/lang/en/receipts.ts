@@ -34,7 +34,7 @@ export const receipts = {
   },
   export: {
     title: 'Export receipts',
-    description: 'A CSV file that opens in Excel. Your search and filters apply.',
+    description: 'Opens in Excel. Your search and filters apply.',
     otherDates: 'For another period, set the Dates filter first.',
     submit: 'Share CSV',
     periods: {
@@ -68,7 +68,7 @@ export const receipts = {
       duplicate: 'Entered by mistake',
     },
     confirmTitle: 'Void %{receiptNo}?',
-    confirmReplacement: '%{regNumber} gets a new receipt: %{details}. This can’t be undone.',
+    confirmReplacement: '%{regNumber} gets a new receipt:\n%{details}\nThis can’t be undone.',
     confirmVoid: 'The %{amount} sale to %{regNumber} is cancelled. This can’t be undone.',
     unconfirmed: 'This correction may already be saved. Try again to check; it is never applied twice.',
     leaveTitle: 'Leave without checking?',

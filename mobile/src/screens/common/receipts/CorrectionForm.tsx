@@ -1,14 +1,15 @@
 import BigNumber from 'bignumber.js'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
+import { View } from 'react-native'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
-import DetailRow from '@/components/DetailRow'
 import OptionRow from '@/components/OptionRow'
 import ReceiptSummaryLines from '@/components/receipts/ReceiptSummaryLines'
 import RowGroup from '@/components/RowGroup'
 import ScrollContent from '@/components/ScrollContent'
+import Text from '@/components/Text'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useVoidFill } from '@/hooks/useReceipts'
 import { useCurrency } from '@/hooks/useSession'
@@ -16,6 +17,7 @@ import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { CorrectionOptions, ReceiptDetail } from '@/services/generated'
 import { type Confirmation, requestConfirmation } from '@/stores/confirmationStore'
+import { layout } from '@/theme/layout'
 import { buildCorrectionConfirmation, buildCorrectionSchema, previewAmountMinor } from '@/utils/fillCorrection'
 import { formatAmount, formatMoney } from '@/utils/money'
 
@@ -67,7 +69,12 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
         <>
           {isUnconfirmed && <Banner tone="warning" text={t('receipts.correction.unconfirmed')} isAnnounced />}
           {amountMinor !== null && (
-            <DetailRow label={t('receipts.correction.newAmount')} value={formatMoney(amountMinor, currency)} />
+            <View accessible style={layout.row}>
+              <Text color="textMuted" style={layout.fill}>
+                {t('receipts.correction.newAmount')}
+              </Text>
+              <Text variant="title">{formatMoney(amountMinor, currency)}</Text>
+            </View>
           )}
           <Button
             variant={mode === 'void' ? 'destructive' : 'primary'}

@@ -31,13 +31,15 @@ const ReceiptCard = ({ receipt }: ReceiptCardProps): ReactNode => {
     <Card>
       <View style={layout.row}>
         <Logo />
-        <View style={layout.fill}>
-          <Text variant="strong">{receipt.locationName}</Text>
-          <Text variant="secondary" color="textMuted">
-            {formatDateTime(receipt.at, receipt.timeZone)}
-          </Text>
+        <View style={styles.heading}>
+          <View style={styles.location}>
+            <Text variant="strong">{receipt.locationName}</Text>
+            <Text variant="secondary" color="textMuted">
+              {formatDateTime(receipt.at, receipt.timeZone)}
+            </Text>
+          </View>
+          <ReceiptStatusPill receipt={receipt} />
         </View>
-        <ReceiptStatusPill receipt={receipt} />
       </View>
       <View style={styles.total}>
         <FittedText variant="hero" align="center" color={isVoid ? 'textMuted' : 'text'}>
@@ -61,6 +63,8 @@ const ReceiptCard = ({ receipt }: ReceiptCardProps): ReactNode => {
 }
 
 const styles = StyleSheet.create({
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  location: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
   total: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 })
 
