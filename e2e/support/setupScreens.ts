@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import * as z from 'zod'
 
 import type { AppDriver } from './AppDriver'
 
@@ -53,6 +54,7 @@ export const selectVehicleToLink = async (app: AppDriver, regNumber: string): Pr
 export const overrideResponse = async (app: AppDriver, pathGlob: string, values: object): Promise<void> => {
   await app.page.route(app.apiUrl + pathGlob, async (route) => {
     const response = await route.fetch()
-    await route.fulfill({ response, json: { ...(await response.json()), ...values } })
+    const body = z.looseObject({}).parse(await response.json())
+    await route.fulfill({ response, json: { ...body, ...values } })
   })
 }

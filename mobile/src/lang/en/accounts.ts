@@ -10,7 +10,7 @@ export const accounts = {
   note: 'Note',
   balance: {
     labels: { owed: 'Owes', inCredit: 'In credit', held: 'Balance', overdrawn: 'Overdrawn' },
-    warnings: { nearLimit: 'near limit', atLimit: 'limit reached', low: 'running low', empty: 'no funds' },
+    warnings: { nearLimit: 'near limit', atLimit: 'no credit', low: 'low', empty: 'no funds' },
     notices: {
       nearLimit: 'Near the credit limit.',
       atLimit: 'No credit left. Its vehicles must pay cash.',
@@ -21,7 +21,7 @@ export const accounts = {
     available: '%{amount} available',
     overLimit: '%{amount} over the limit',
     limit: 'Limit %{amount}',
-    advanceHelp: 'Paid in advance. Fills are taken from it.',
+    advanceHelp: 'Paid in advance for future fills',
     adjust: 'Adjust',
   },
   unconfirmed: {
@@ -83,7 +83,7 @@ export const accounts = {
     tab: 'Activity',
     loadError: 'Couldn’t load the activity',
     emptyTitle: 'No activity yet',
-    emptyMessage: 'Fills, payments and adjustments show here.',
+    emptyMessage: 'Link a vehicle or record money received. Every change to the balance shows here.',
     topups: { credit: 'Payment received', advance: 'Top-up' },
     adjustment: 'Adjustment',
     reversal: '%{regNumber} reversed',

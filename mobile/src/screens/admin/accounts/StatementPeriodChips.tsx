@@ -13,7 +13,7 @@ interface StatementPeriodChipsProps {
 }
 
 const StatementPeriodChips = ({ value, onChange }: StatementPeriodChipsProps): ReactNode => (
-  <ChipRow>
+  <ChipRow wraps>
     {STATEMENT_PERIODS.map((period) => (
       <Chip
         key={period}

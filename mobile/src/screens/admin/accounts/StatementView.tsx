@@ -96,7 +96,8 @@ const StatementView = ({ account }: StatementViewProps): ReactNode => {
           <Button
             icon="share-variant-outline"
             label={t('accounts.statement.sharePdf')}
-            disabled={!statement}
+            // After a failed refetch the cached statement may be outdated, and must not reach the customer.
+            disabled={!query.isSuccess}
             style={layout.fill}
             {...pdfAction}
           />
