@@ -21,7 +21,7 @@ interface VehicleSnapshot {
   vehicle: VehicleDetail | undefined
   /** True when the server has a newer version than `vehicle`. */
   isStale: boolean
-  reloadVehicle: () => void
+  reloadVehicle: () => Promise<void>
 }
 
 /** Keeps the version that the reviewer opened until `reloadVehicle`, whatever is refetched meanwhile. */
@@ -39,5 +39,7 @@ export const useVehicleSnapshot = (vehicleId: string): VehicleSnapshot => {
   const isOwnDecision = latest?.status !== 'pending' && latest?.reviewedBy === userId
   const vehicle = snapshot && isOwnDecision ? latest : snapshot
 
-  return { query, vehicle, isStale: vehicle?.version !== latest?.version, reloadVehicle: () => setSnapshot(latest) }
+  const reloadVehicle = async (): Promise<void> => setSnapshot((await query.refetch()).data)
+
+  return { query, vehicle, isStale: vehicle?.version !== latest?.version, reloadVehicle }
 }

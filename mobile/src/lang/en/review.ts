@@ -28,7 +28,7 @@ export const review = {
     rejectedTitle: 'Sent again after a rejection',
     approvedTitle: 'Edited after its approval',
     reason: 'Earlier reason: %{reason}',
-    oldValue: 'was %{value}',
+    oldValue: 'Before: %{value}',
     photos: 'Photos',
     addedPhotos: '%{count} added',
     removedPhotos: '%{count} removed',

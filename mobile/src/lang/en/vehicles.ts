@@ -1,6 +1,6 @@
 export const vehicles = {
   count: { one: '1 vehicle', other: '%{formattedCount} vehicles' },
-  search: 'Search number, owner or phone',
+  search: 'Number, owner or phone',
   listError: 'Couldn’t load vehicles',
   loadError: 'Couldn’t load this vehicle',
   emptyTitle: 'No vehicles yet',
@@ -76,7 +76,7 @@ export const vehicles = {
     prompt: 'Scan an unused tag for %{regNumber}.',
     sameTag: 'This is already its tag. Scan an unused one.',
     linkedTag: 'This tag belongs to %{regNumber}. Scan an unused one.',
-    confirmTitle: 'Replace the tag of %{regNumber}?',
+    confirmTitle: 'Replace its tag?',
     confirmMessage: 'The old tag stops working for good. The vehicle keeps its status and history.',
     oldTag: 'Old tag',
     newTag: 'New tag',

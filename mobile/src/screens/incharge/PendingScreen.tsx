@@ -21,9 +21,9 @@ const PendingScreen = ({ navigation }: HomeScreenProps<'Pending'>): ReactNode =>
   const hasSeveralLocations = useCurrentUser().locations.length > 1
   const countKey = hasSeveralLocations ? 'review.queue.countAcrossLocations' : 'review.queue.count'
 
-  const formatSubtitle = ({ ownerName, locationName, type, submittedAt }: VehicleSummary): string => {
-    const category = hasSeveralLocations ? locationName : t(`common.vehicleTypes.${type}`)
-    return `${joinDetails(category, formatAge(submittedAt, now))}\n${ownerName}`
+  const formatSubtitle = ({ locationName, type, submittedAt }: VehicleSummary): string => {
+    const details = joinDetails(t(`common.vehicleTypes.${type}`), formatAge(submittedAt, now))
+    return hasSeveralLocations ? `${details}\n${locationName}` : details
   }
 
   return (

@@ -10,6 +10,7 @@ import VehicleSummaryCard from '@/components/vehicles/VehicleSummaryCard'
 import { useVehicleSnapshot } from '@/hooks/useReview'
 import { useVehicleMutation } from '@/hooks/useVehicles'
 import { t } from '@/lang/i18n'
+import { getErrorCode, getErrorText } from '@/services/ApiError'
 import type { VehicleReasonRequest, VehicleVersionRequest } from '@/services/generated'
 import * as VehicleService from '@/services/VehicleService'
 import { showToast } from '@/utils/toast'
@@ -19,6 +20,8 @@ import ReviewActions from './ReviewActions'
 
 /** A decision with a `reason` is a rejection. */
 type Decision = VehicleVersionRequest | VehicleReasonRequest
+
+const isVersionConflict = (error: Error | null): boolean => getErrorCode(error) === 'stale_version'
 
 interface VehicleReviewProps {
   vehicleId: string
@@ -30,9 +33,10 @@ interface VehicleReviewProps {
 /** The review of one vehicle. Mount it with `vehicleId` as its `key`. */
 const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewProps): ReactNode => {
   const { query, vehicle, isStale, reloadVehicle } = useVehicleSnapshot(vehicleId)
-  const { submit, isPending } = useVehicleMutation((body: Decision) =>
+  const { submit, isPending, error, reset } = useVehicleMutation((body: Decision) =>
     'reason' in body ? VehicleService.rejectVehicle(vehicleId, body) : VehicleService.approveVehicle(vehicleId, body),
   )
+  const needsReload = isStale || isVersionConflict(error)
 
   const submitDecision = (decision: Decision): void =>
     submit(decision, {
@@ -40,22 +44,27 @@ const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewPr
         showToast(t(status === 'approved' ? 'review.approved' : 'review.rejected', { regNumber }))
         onDone()
       },
+      onError: (submitError) => {
+        if (!isVersionConflict(submitError)) {
+          showToast(getErrorText(submitError), 'error')
+        }
+      },
     })
 
   const footer =
     vehicle?.status === 'pending' ? (
       <>
-        {isStale && (
+        {needsReload && (
           <Banner
             tone="warning"
             text={t('errors.stale_version')}
-            action={{ label: t('common.reload'), onPress: reloadVehicle }}
+            action={{ label: t('common.reload'), onPress: () => void reloadVehicle().then(reset) }}
             isAnnounced
           />
         )}
         <ReviewActions
           regNumber={vehicle.regNumber}
-          disabled={isLocked || isStale}
+          disabled={isLocked || needsReload}
           isSubmitting={isPending}
           onApprove={() => submitDecision({ version: vehicle.version })}
           onReject={(reason) => submitDecision({ version: vehicle.version, reason })}

@@ -64,9 +64,12 @@ const TagReplacement = ({ vehicle, newTag, onRescan }: TagReplacementProps): Rea
         </>
       }
     >
+      <RowGroup>
+        <VehicleRow vehicle={vehicle} />
+      </RowGroup>
       <Card>
         <Text role="heading" variant="title">
-          {t('vehicles.replacement.confirmTitle', { regNumber })}
+          {t('vehicles.replacement.confirmTitle')}
         </Text>
         <Text color="textMuted">{t('vehicles.replacement.confirmMessage')}</Text>
         <Divider dashed />
@@ -76,9 +79,6 @@ const TagReplacement = ({ vehicle, newTag, onRescan }: TagReplacementProps): Rea
           value={newTag.shortCode ?? t('vehicles.replacement.preprintedTag')}
         />
       </Card>
-      <RowGroup>
-        <VehicleRow vehicle={vehicle} />
-      </RowGroup>
     </ScrollContent>
   )
 }

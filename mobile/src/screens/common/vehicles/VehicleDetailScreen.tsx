@@ -15,6 +15,7 @@ import type { StackScreenProps } from '@/navigation/routes'
 import type { VehicleStatus } from '@/services/generated'
 import { invalidateTopics } from '@/services/queryClient'
 import { layout } from '@/theme/layout'
+import { joinDetails } from '@/utils/text'
 
 import SuspensionButton from './SuspensionButton'
 import VehicleActivity from './VehicleActivity'
@@ -41,7 +42,10 @@ const VehicleDetailScreen = ({ navigation, route }: StackScreenProps<'VehicleDet
     )
 
   return (
-    <Screen title={t('vehicles.detail.title')}>
+    <Screen
+      title={t('vehicles.detail.title')}
+      subtitle={query.data && joinDetails(query.data.regNumber, query.data.makeModel)}
+    >
       <QueryView query={query} errorTitle={t('vehicles.loadError')}>
         {(vehicle) => (
           <ScrollContent
