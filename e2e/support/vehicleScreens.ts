@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test'
+
+import type { VehicleDetail } from '@/services/generated'
+import { zVehicleDetail } from '@/services/generated/zod.gen'
+
+import type { AppDriver } from './AppDriver'
+
+/** Opens the row of `regNumber` in the list on screen. */
+export const openVehicleRow = async (app: AppDriver, regNumber: string): Promise<void> => {
+  await app.pressButton(new RegExp(`^${regNumber}`))
+  await expect(app.page.getByRole('heading', { name: regNumber })).toBeVisible()
+}
+
+/** Waits for the result, because the rows on screen are replaced when it arrives. */
+export const searchVehicles = async (app: AppDriver, text: string): Promise<void> => {
+  const searchResponse = app.page.waitForResponse((response) => response.url().includes(`/vehicles?q=${text}`))
+  await app.page.getByRole('searchbox').fill(text)
+  await searchResponse
+}
+
+/** Opens a vehicle from the Admin's Vehicles screen. */
+export const openAdminVehicle = async (app: AppDriver, regNumber: string): Promise<void> => {
+  await app.openDrawerDestination('Vehicles')
+  await searchVehicles(app, regNumber)
+  await openVehicleRow(app, regNumber)
+}
+
+/** Changes fields in every vehicle detail response. */
+export const overrideVehicle = async (app: AppDriver, values: Partial<VehicleDetail>): Promise<void> => {
+  await app.page.route(/\/vehicles\/[\da-f-]{36}$/, async (route) => {
+    const response = await route.fetch()
+    await route.fulfill({ response, json: { ...zVehicleDetail.parse(await response.json()), ...values } })
+  })
+}
