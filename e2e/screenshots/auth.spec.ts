@@ -74,6 +74,10 @@ test('forgot password', async ({ app, captureScreen }) => {
   await refuseRequests(app, '/auth/code/request', 429, 'rate_limited')
   await app.open()
   await app.getField('Email').fill(logins.emails.filler)
+  await app.pressButton('Email me a code')
+  await expect(app.getButton('Enter code')).toBeVisible()
+  await captureScreen('auth/sign-in-rate-limited')
+
   await app.pressButton('Forgot password?')
   await app.pressButton('Email me a code')
   await expect(app.getText(/Too many codes/)).toBeVisible()

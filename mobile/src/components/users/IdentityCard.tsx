@@ -5,7 +5,7 @@ import Avatar from '@/components/Avatar'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import type { UserSummary } from '@/services/generated'
-import { layout, spacing } from '@/theme/layout'
+import { spacing } from '@/theme/layout'
 
 interface IdentityCardProps extends PropsWithChildren {
   user: Pick<UserSummary, 'name' | 'email'>
@@ -15,7 +15,7 @@ interface IdentityCardProps extends PropsWithChildren {
 const IdentityCard = ({ user, children }: IdentityCardProps): ReactNode => (
   <Card style={styles.card}>
     <Avatar name={user.name} variant="large" />
-    <View style={layout.fill}>
+    <View style={styles.text}>
       <Text variant="header" weight="bold">
         {user.name}
       </Text>
@@ -28,7 +28,8 @@ const IdentityCard = ({ user, children }: IdentityCardProps): ReactNode => (
 )
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', gap: spacing.lg },
+  text: { flex: 1, justifyContent: 'center' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 })
 

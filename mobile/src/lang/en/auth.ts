@@ -12,6 +12,7 @@ export const auth = {
   codeRequest: {
     submit: 'Email me a code',
     hasCode: 'I already have a code',
+    enterCode: 'Enter code',
     rateLimited: 'Too many codes were asked for. Use the newest one, or try again in an hour.',
     signIn: {
       title: 'Sign in with a code',
@@ -27,12 +28,12 @@ export const auth = {
   code: {
     title: 'Enter your code',
     heading: 'Check your email',
-    message: 'The code works once, for 10 minutes. Look for it in',
+    message: 'Enter the 6-digit code that we sent to',
     label: '6-digit code',
     resend: 'Send a new code',
     resendCountdown: 'You can ask for a new code in %{count} s',
     resent: 'New code sent. Older codes no longer work.',
-    help: 'No email? Look in your spam folder, and check that this is the address your admin invited.',
+    help: 'A code works for 10 minutes. If none arrives, look in your spam folder and check that this is the address your admin invited.',
     rateLimited: 'Too many wrong codes today. Use your password, or try again tomorrow.',
     problems: {
       incomplete: 'Enter all 6 digits.',
@@ -49,7 +50,7 @@ export const auth = {
     forgot: 'Forgot password?',
     current: 'Current password',
     new: 'New password',
-    hint: 'At least %{count} characters. A few unrelated words work well.',
+    hint: 'At least %{count} characters. Try three random words.',
     tooShort: 'Use at least %{count} characters.',
     set: 'Set a password',
     change: 'Change password',
@@ -65,8 +66,8 @@ export const auth = {
   locationPicker: {
     title: 'Choose location',
     heading: 'Where are you working?',
-    message: 'Your scans and records go to this location. To change it later, tap its name at the top.',
-    closed: 'Closed: no new registrations, entries or fills',
+    message: 'Your scans and records go to this location. You can change it at any time.',
+    closed: 'Closed · takes no new records',
   },
   profile: {
     access: 'What you can do',

@@ -49,8 +49,8 @@ export const users = {
   },
   emailChange: {
     hint: 'A new email signs this user out and sends a new invitation.',
-    title: 'Change the login email of %{name}?',
-    message: 'They are signed out everywhere, and a new invitation goes to %{email}.',
+    title: 'Change the login email?',
+    message: '%{name} is signed out everywhere, and a new invitation goes to %{email}.',
     ownMessage: 'You are signed out everywhere, on this phone too. From now on you sign in as %{email}.',
     confirm: 'Change email',
   },
@@ -69,7 +69,7 @@ export const users = {
     added: 'Added',
   },
   sessions: {
-    title: { one: 'Signed in on 1 phone', other: 'Signed in on %{count} phones' },
+    title: { one: '1 active session', other: '%{count} active sessions' },
     lastUsed: 'Last used %{age}',
     password: 'By password · %{time}',
     code: 'By emailed code · %{time}',
@@ -80,13 +80,14 @@ export const users = {
     send: 'Send invitation',
     queued: 'Sending the invitation to %{email}',
     missing: { title: 'No invitation sent', message: 'Send one to tell them how to sign in.' },
-    waiting: { title: 'Invitation waiting', message: 'It goes out by itself. You can leave this screen.' },
+    waiting: { title: 'Invitation waiting', message: 'It will be emailed automatically.' },
     sent: { title: 'Invitation sent', message: 'Sent %{time}. They have not signed in with it yet.' },
     retrying: { title: 'Invitation failed', message: 'The email could not go out. Fillgate keeps trying.' },
     refused: { title: 'Invitation failed', message: 'This address was refused. Check its spelling under Edit.' },
   },
   history: {
     title: 'History',
+    empty: 'No changes yet.',
     loadError: 'Couldn’t load the history.',
   },
   actions: {

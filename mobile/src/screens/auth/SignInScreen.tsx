@@ -38,23 +38,35 @@ const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): ReactNode => 
   const openCodeRequest = ({ isPasswordReset }: { isPasswordReset: boolean }): void =>
     navigation.navigate('CodeRequest', { email: form.getValues('email'), isPasswordReset })
 
-  const requestCode = (): void => {
+  const openCodeEntry = (email: string): void => navigation.navigate('CodeEntry', { email })
+
+  /** Calls `onEmail` with the typed email if it is valid, and otherwise opens the screen that asks for one. */
+  const requireEmail = (onEmail: (email: string) => void): void => {
     const { data: email } = emailSchema.safeParse(form.getValues('email'))
-    signIn.reset()
-    form.clearErrors()
     if (email) {
-      codeRequest.submit(email, { onSuccess: () => navigation.navigate('CodeEntry', { email }) })
+      onEmail(email)
     } else {
       openCodeRequest({ isPasswordReset: false })
     }
   }
+
+  const requestCode = (email: string): void => {
+    signIn.reset()
+    form.clearErrors()
+    codeRequest.submit(email, { onSuccess: () => openCodeEntry(email) })
+  }
+
+  // After a refused or unanswered request, a valid code may still be in the user's inbox.
+  const enterCodeAction = { label: t('auth.codeRequest.enterCode'), onPress: () => requireEmail(openCodeEntry) }
 
   return (
     <SignInLayout>
       <Text role="heading" variant="title">
         {t('auth.signIn')}
       </Text>
-      {errorText !== undefined && <Banner tone="error" text={errorText} />}
+      {errorText !== undefined && (
+        <Banner tone="error" text={errorText} action={codeRequest.errorText ? enterCodeAction : undefined} />
+      )}
       {errorText === undefined && signOutReason !== null && (
         <Banner
           tone={signOutReason === 'account_disabled' ? 'error' : 'info'}
@@ -83,7 +95,7 @@ const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): ReactNode => 
         variant="outlined"
         label={t('auth.codeRequest.submit')}
         isBusy={codeRequest.isPending}
-        onPress={requestCode}
+        onPress={() => requireEmail(requestCode)}
       />
       <Button
         variant="text"

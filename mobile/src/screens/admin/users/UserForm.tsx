@@ -64,8 +64,8 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
 
   const confirmEmailChange = ({ name, email }: UserValues): Promise<boolean> =>
     requestConfirmation({
-      title: t('users.emailChange.title', { name }),
-      message: t(isSelf ? 'users.emailChange.ownMessage' : 'users.emailChange.message', { email }),
+      title: t('users.emailChange.title'),
+      message: t(isSelf ? 'users.emailChange.ownMessage' : 'users.emailChange.message', { name, email }),
       confirmLabel: t('users.emailChange.confirm'),
     })
 

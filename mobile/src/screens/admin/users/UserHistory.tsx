@@ -3,8 +3,10 @@ import type { ReactNode } from 'react'
 import AuditRow from '@/components/audit/AuditRow'
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
+import Card from '@/components/Card'
 import RowGroup from '@/components/RowGroup'
 import Skeleton from '@/components/Skeleton'
+import Text from '@/components/Text'
 import type { PagedQuery } from '@/hooks/usePagedQuery'
 import { t } from '@/lang/i18n'
 import type { ListAuditLogResponse } from '@/services/generated'
@@ -13,7 +15,6 @@ interface UserHistoryProps {
   query: PagedQuery<ListAuditLogResponse>
 }
 
-/** Has no empty state, because the first entry is the user's creation. */
 const UserHistory = ({ query }: UserHistoryProps): ReactNode => {
   const entries = query.data?.pages.flatMap((page) => page.items)
 
@@ -26,6 +27,13 @@ const UserHistory = ({ query }: UserHistoryProps): ReactNode => {
       />
     ) : (
       <Skeleton rowCount={2} />
+    )
+  }
+  if (entries.length === 0) {
+    return (
+      <Card>
+        <Text color="textMuted">{t('users.history.empty')}</Text>
+      </Card>
     )
   }
   return (

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 
 import IconCircle from '@/components/IconCircle'
@@ -10,6 +9,7 @@ import SectionTitle from '@/components/SectionTitle'
 import Text from '@/components/Text'
 import AccessCard from '@/components/users/AccessCard'
 import IdentityCard from '@/components/users/IdentityCard'
+import { appVersion } from '@/config/appVersion'
 import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
@@ -47,7 +47,7 @@ const ProfileScreen = ({ navigation }: StackScreenProps<'Profile'>): ReactNode =
           />
         </RowGroup>
         <Text variant="small" color="textMuted" align="center">
-          {t('auth.profile.version', { version: Constants.expoConfig?.version })}
+          {t('auth.profile.version', { version: appVersion })}
         </Text>
       </ScrollContent>
     </Screen>

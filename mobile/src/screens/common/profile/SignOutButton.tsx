@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 
 import Button from '@/components/Button'
-import { useApiMutation } from '@/hooks/useApiMutation'
 import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import { signOut } from '@/services/SessionService'
@@ -9,7 +8,6 @@ import { requestConfirmation } from '@/stores/confirmationStore'
 
 const SignOutButton = (): ReactNode => {
   const { name, hasPassword } = useCurrentUser()
-  const { submit, isPending } = useApiMutation(signOut, [])
 
   const confirmSignOut = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -19,19 +17,11 @@ const SignOutButton = (): ReactNode => {
       isDestructive: true,
     })
     if (isConfirmed) {
-      submit()
+      await signOut()
     }
   }
 
-  return (
-    <Button
-      variant="outlined"
-      icon="logout"
-      label={t('auth.signOut.label')}
-      isBusy={isPending}
-      onPress={confirmSignOut}
-    />
-  )
+  return <Button variant="outlined" icon="logout" label={t('auth.signOut.label')} onPress={confirmSignOut} />
 }
 
 export default SignOutButton
