@@ -1,5 +1,6 @@
+import { overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAccount, openAddForm, overrideResponse, recordTopup, selectOption } from '../support/setupScreens'
+import { openAccount, openAddForm, recordTopup, selectOption } from '../support/setupScreens'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
 

@@ -1,5 +1,6 @@
+import { overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAddForm, openLocation, overrideResponse, selectOption } from '../support/setupScreens'
+import { openAddForm, openLocation, selectOption } from '../support/setupScreens'
 
 const LONGEST_NAME = 'Murtala Muhammed International Airport Road Mother Station 2'
 

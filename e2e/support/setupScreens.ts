@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test'
-import * as z from 'zod'
 
 import type { AppDriver } from './AppDriver'
 
@@ -48,13 +47,4 @@ export const selectVehicleToLink = async (app: AppDriver, regNumber: string): Pr
   await app.page.getByRole('searchbox').fill(regNumber)
   await searchResponse
   await app.pressButton(new RegExp(`^${regNumber}`))
-}
-
-/** Changes top-level fields in each response whose path matches `pathGlob`. */
-export const overrideResponse = async (app: AppDriver, pathGlob: string, values: object): Promise<void> => {
-  await app.page.route(app.apiUrl + pathGlob, async (route) => {
-    const response = await route.fetch()
-    const body = z.looseObject({}).parse(await response.json())
-    await route.fulfill({ response, json: { ...body, ...values } })
-  })
 }
