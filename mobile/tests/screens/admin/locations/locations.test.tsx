@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { answerPicker, fakeApi, fillField, openDrawerDestination, pressButton, renderApp } from '../../../support/renderApp'
+import {
+  answerPicker,
+  fakeApi,
+  fillField,
+  openDrawerDestination,
+  pressButton,
+  renderApp,
+} from '../../../support/renderApp'
 
 const openLocations = async () => {
   const { device } = await renderApp({ role: 'admin' })
