@@ -7,6 +7,7 @@ import * as ReportService from '@/services/ReportService'
 import { getBusinessDate, getSeriesRange, type ReportPeriod, resolvePeriod } from '@/utils/reportPeriods'
 
 import { useCurrentTime } from './useCurrentTime'
+import { useIsTabSelected } from './useIsTabSelected'
 import { useCurrentUser } from './useSession'
 
 interface SalesReportOptions {
@@ -29,6 +30,7 @@ export const useSalesReport = ({
     // The key holds `period` instead of `range`, so the cached report is still found offline on a later day.
     queryKey: ['reports', 'sales', locationId, period],
     queryFn: () => ReportService.getSalesReport({ ...range, locationId }),
+    subscribed: useIsTabSelected(),
     ...(isPersisted && PERSISTED_QUERY),
   })
 
@@ -44,7 +46,17 @@ export const useSalesReport = ({
 }
 
 export const useAttentionReport = (): UseQueryResult<AttentionReport> =>
-  useQuery({ queryKey: ['reports', 'attention'], queryFn: ReportService.getAttentionReport, ...PERSISTED_QUERY })
+  useQuery({
+    queryKey: ['reports', 'attention'],
+    queryFn: ReportService.getAttentionReport,
+    subscribed: useIsTabSelected(),
+    ...PERSISTED_QUERY,
+  })
 
 export const useSetupReport = (): UseQueryResult<SetupReport> =>
-  useQuery({ queryKey: ['reports', 'setup'], queryFn: ReportService.getSetupReport, ...PERSISTED_QUERY })
+  useQuery({
+    queryKey: ['setupReport'],
+    queryFn: ReportService.getSetupReport,
+    subscribed: useIsTabSelected(),
+    ...PERSISTED_QUERY,
+  })

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
   body: { flex: 1, gap: 2 },
   sentence: { fontSize: 15, lineHeight: 20 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   chevron: { alignSelf: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
 })
 

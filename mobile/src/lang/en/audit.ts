@@ -17,7 +17,7 @@ export const audit = {
     cash_handover: 'Cash handovers',
     account: 'Customer accounts',
     location: 'Locations and prices',
-    user: 'Users',
+    user: 'User changes',
     tag_batch: 'Tags',
   },
   effectiveFrom: 'From %{time}, station time',
