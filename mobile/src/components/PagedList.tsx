@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
 import { type ReactNode, useEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -47,6 +48,7 @@ const PagedList = <Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>): ReactNode => {
   const bottomInset = useBottomInset()
+  const isFocused = useIsFocused()
   const listRef = useRef<FlashListRef<Item>>(null)
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), onRefresh?.()])
   const refreshControl = useRefreshControl(refetch)
@@ -98,7 +100,8 @@ const PagedList = <Item extends { id: string }>({
         keyExtractor={(item) => item.id}
         renderItem={renderItem}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
+        // A hidden list can measure its rows as zero, and would then load every page.
+        onEndReached={isFocused ? loadNextPage : undefined}
         keyboardShouldPersistTaps="handled"
         // The default would keep a row that arrives at the top out of view.
         maintainVisibleContentPosition={{ disabled: true }}
