@@ -4,6 +4,7 @@ import { TextInput as NativeTextInput, type StyleProp, View, type ViewStyle } fr
 import { TextInput, type TextInputProps } from 'react-native-paper'
 
 import { useColors } from '@/theme/ColorsContext'
+import { size } from '@/theme/layout'
 import { MAX_FONT_SCALE } from '@/theme/typography'
 
 import FieldMessage, { type FieldMessageProps } from './FieldMessage'
@@ -43,7 +44,7 @@ const TextField = ({ label, errorText, helperText, suffix, action, style, ...pro
             <NativeTextInput {...inputProps} ref={ref} />
           )
         }
-        style={{ backgroundColor: colors.surface }}
+        style={{ height: size.control, backgroundColor: colors.surface }}
         {...props}
       />
       <FieldMessage errorText={errorText} helperText={helperText} />
