@@ -73,7 +73,7 @@ test('today', async ({ app, captureScreen }) => {
   await expect(app.getText('Latest first')).toBeVisible()
   await captureScreen('gate/today')
 
-  await app.pressButton('Left without filling: APP-215-ZD')
+  await app.pressButton(/^APP-215-ZD/)
   await captureScreen('gate/today-departure')
 })
 

@@ -1,7 +1,8 @@
 import type { AppDriver } from '../support/AppDriver'
 import { confirmVehicle, QUANTITY_FIELD } from '../support/fillSteps'
 import { expect, test } from '../support/fixtures'
-import { generateTagPayload } from '../support/Station'
+import { fillVehicleForm } from '../support/registration'
+import { generateSuffix, generateTagPayload } from '../support/Station'
 
 /** Requires the explanation and the link to Settings, then submits `code` in the manual field. */
 const typeCode = async (app: AppDriver, fieldName: string, code: string): Promise<void> => {
@@ -50,6 +51,20 @@ test('the registration scan works without the camera', async ({ app, station }) 
   await typeCode(app, 'Tag code', generateTagPayload())
 
   await expect(app.getButton('Submit for approval')).toBeVisible()
+})
+
+test('the scan of another tag for a draft works without the camera', async ({ app, station }) => {
+  const tagCode = generateTagPayload()
+  await app.open(await station.getStaff('registrar'))
+  await app.setCameraPermission('denied')
+  await typeCode(app, 'Tag code', tagCode)
+  await fillVehicleForm(app, `ABC-${generateSuffix()}`)
+  await station.createPendingVehicle({ tagCode })
+  await app.pressButton('Submit for approval')
+
+  await typeCode(app, 'Tag code', generateTagPayload())
+
+  await expect(app.getField('Make and model')).toHaveValue('Toyota Corolla')
 })
 
 test('the tag replacement scan works without the camera', async ({ app, station }) => {

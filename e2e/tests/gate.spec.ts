@@ -88,8 +88,8 @@ test('"Left without filling" in Today expires the entry', async ({ app, station 
   await app.open(await station.getStaff('entry'))
   await app.openTab('Today')
 
-  await app.pressButton(`Left without filling: ${vehicle.regNumber}`)
-  await app.confirmDialog('Yes, it left')
+  await app.pressButton(new RegExp(vehicle.regNumber))
+  await app.confirmDialog('Left without filling')
 
   await expect(app.getText('Not filled')).toBeVisible()
   expect(await listEntries(station)).toMatchObject([{ state: 'expired' }])

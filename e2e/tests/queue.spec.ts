@@ -51,8 +51,8 @@ test('"Left without filling" takes the vehicle off the queue', async ({ app, sta
   await app.open(await station.getStaff('filler'))
   await app.pressButton(new RegExp(vehicle.regNumber))
 
-  await app.pressButton(`Left without filling: ${vehicle.regNumber}`)
-  await app.confirmDialog('Yes, it left')
+  await app.pressButton('Left without filling')
+  await app.confirmDialog('Left without filling')
 
   await expect(app.getText('No vehicles waiting')).toBeVisible()
 })

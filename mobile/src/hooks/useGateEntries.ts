@@ -1,7 +1,6 @@
 import * as GateService from '@/services/GateService'
 import type { GateEntryCreate, GateEntryPage, GateEntrySummary } from '@/services/generated'
 
-import { type ApiMutation, useApiMutation } from './useApiMutation'
 import { type IdempotentMutation, useIdempotentMutation } from './useIdempotentMutation'
 import { type PagedQuery, usePagedQuery } from './usePagedQuery'
 
@@ -22,6 +21,3 @@ export const useCreateGateEntry = (
     (input, clientKey) => GateService.createGateEntry({ ...input, vehicleId, locationId, clientKey }),
     ['gate_entry'],
   )
-
-export const useCloseGateEntry = (): ApiMutation<GateEntrySummary, string> =>
-  useApiMutation(GateService.closeGateEntry, ['gate_entry'])

@@ -52,6 +52,7 @@ export const gate = {
     loadError: 'Couldn’t load today’s vehicles',
     allowed: 'Allowed',
     rejected: 'Rejected',
+    departureHint: 'Did a vehicle leave without filling? Tap it below.',
     listTitle: 'Latest first',
     emptyTitle: 'No vehicles yet today',
     emptyMessage: 'Each vehicle that is allowed in or rejected is listed here.',
@@ -59,10 +60,9 @@ export const gate = {
   },
   departure: {
     action: 'Left without filling',
-    actionFor: 'Left without filling: %{regNumber}',
     title: 'Did %{regNumber} leave without filling?',
     message: 'It is taken off the queue and must pass the gate again to be filled.',
-    confirm: 'Yes, it left',
+    cancel: 'Still here',
     done: '%{regNumber} taken off the queue',
   },
 }

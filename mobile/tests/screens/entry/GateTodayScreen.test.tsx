@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { fakeApi, openTab, renderApp } from '../../support/renderApp'
+import { fakeApi, openTab, pressButton, renderApp } from '../../support/renderApp'
 
 beforeEach(async () => {
   fakeApi.addGateEntry(fakeApi.addVehicle({ regNumber: 'EKY-093-QB' }))
@@ -15,8 +15,13 @@ it('counts the day’s decisions', async () => {
   expect(screen.root).toHaveTextContent(/Allowed2Rejected1/)
 })
 
-it('offers "Left without filling" only for a vehicle that is inside', async () => {
-  const button = await screen.findByRole('button', { name: /^Left without filling/ })
+it('offers "Left without filling" for a vehicle that is inside', async () => {
+  await pressButton(/EKY-093-QB/)
 
-  expect(button).toHaveAccessibleName('Left without filling: EKY-093-QB')
+  expect(await screen.findByText('Did EKY-093-QB leave without filling?')).toBeOnTheScreen()
+})
+
+it('offers no action for a filled or rejected vehicle', async () => {
+  expect(await screen.findAllByText(/^KJA-/)).toHaveLength(2)
+  expect(screen.queryByRole('button', { name: /KJA-/ })).toBeNull()
 })

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import Button from '@/components/Button'
 import DetailRow from '@/components/DetailRow'
 import ScrollContent from '@/components/ScrollContent'
-import DepartureButton from '@/components/station/DepartureButton'
 import ResultCard, { type ResultHeading } from '@/components/station/ResultCard'
 import VehicleIdentity from '@/components/station/VehicleIdentity'
 import type { FillContext } from '@/hooks/useFillContext'
+import { useVehicleDeparture } from '@/hooks/useVehicleDeparture'
 import { t } from '@/lang/i18n'
 import { getResultHeading } from '@/utils/gateResults'
 import { formatKilograms } from '@/utils/quantity'
@@ -55,11 +55,12 @@ interface VehicleStepProps {
 const VehicleStep = ({ context, onConfirm, onClose }: VehicleStepProps): ReactNode => {
   const { item, pricePerKgMinor } = context
   const { vehicle, account, gateEntry } = item
+  const departure = useVehicleDeparture(onClose)
   const status = getFillStatus(context)
 
   const footer =
     status === 'ready' ? (
-      <Button label={t('fill.vehicle.confirm')} onPress={onConfirm} />
+      <Button label={t('fill.vehicle.confirm')} disabled={departure.isPending} onPress={onConfirm} />
     ) : (
       <Button variant="outlined" label={t('fill.vehicle.backToQueue')} onPress={onClose} />
     )
@@ -76,13 +77,16 @@ const VehicleStep = ({ context, onConfirm, onClose }: VehicleStepProps): ReactNo
           <DetailRow label={t('fill.vehicle.account')} value={account?.name ?? t('fill.vehicle.noAccount')} />
         </VehicleIdentity>
       </ResultCard>
-      {/* It stays mounted when the entry closes, because the live event can arrive before its own response. */}
-      <DepartureButton
-        gateEntryId={gateEntry.id}
-        regNumber={vehicle.regNumber}
-        disabled={status === 'departed'}
-        onClosed={onClose}
-      />
+      {status !== 'departed' && (
+        <Button
+          variant="outlined"
+          size="small"
+          icon="location-exit"
+          label={t('gate.departure.action')}
+          isBusy={departure.isPending}
+          onPress={() => departure.confirmDeparture(gateEntry.id, vehicle.regNumber)}
+        />
+      )}
     </ScrollContent>
   )
 }
