@@ -28,7 +28,7 @@ test('every field reaches the server normalised', async ({ app, station }) => {
   await fillVehicleForm(app, ` fst ${suffix.toLowerCase()}`)
   await app.page.getByRole('radio', { name: 'Bus' }).click()
   await app.getField('Cylinder capacity').fill('120,5')
-  await app.pressButton('Test due (optional)')
+  await app.pressButton('Test due')
   await app.answerPicker('2035-03-14')
   await app.pressButton('Customer account (optional)')
   await app.page.getByRole('searchbox').fill(account.name)

@@ -66,7 +66,7 @@ for (const isStored of [false, true]) {
     await startDraft(app, station, 3)
     await failSecondUpload(app, { isStored })
     await submitUntilFailure(app)
-    await expect(app.getText('The details are sent. 2 photos are still to send.')).toBeVisible()
+    await expect(app.getText('Details sent · 2 photos still to send')).toBeVisible()
 
     await finishSubmission(app)
 

@@ -37,16 +37,16 @@ interface DraftState {
 export const hasContent = ({ values, photos, sentFields }: Draft): boolean =>
   photos.length > 0 || sentFields.length > 0 || hasChanges(values, buildEmptyValues(values.locationId))
 
+const listRetainedDrafts = ({ drafts, pickerDraftId }: DraftState): Draft[] =>
+  drafts.filter((draft) => hasContent(draft) || draft.id === pickerDraftId)
+
 export const useDraftStore = create<DraftState>()(
   persist((): DraftState => ({ drafts: [], pickerDraftId: null }), {
     name: 'fillgate.drafts',
     // A new version needs a `migrate` function; without one, zustand discards the stored drafts.
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ drafts, pickerDraftId }) => ({
-      drafts: drafts.filter((draft) => hasContent(draft) || draft.id === pickerDraftId),
-      pickerDraftId,
-    }),
+    partialize: (state) => ({ ...state, drafts: listRetainedDrafts(state) }),
     skipHydration: true,
   }),
 )
@@ -86,7 +86,7 @@ export const createDraft = async (userId: string, locationId: string, tag: Draft
     sentFields: [],
     vehicleId: null,
   }
-  await saveState(({ drafts }) => ({ drafts: [draft, ...drafts.filter(hasContent)] }))
+  await saveState((state) => ({ drafts: [draft, ...listRetainedDrafts(state)] }))
   return draft
 }
 

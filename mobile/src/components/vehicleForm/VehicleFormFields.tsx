@@ -78,7 +78,8 @@ const VehicleFormFields = ({
           name="cylinderTestDueOn"
           render={({ field, fieldState }) => (
             <DateField
-              label={t('registration.optionalField', { label: t('registration.fields.cylinderTestDueOn') })}
+              label={t('registration.fields.cylinderTestDueOn')}
+              helperText={field.value ? undefined : t('registration.optional')}
               value={field.value}
               errorText={fieldState.error?.message}
               onChange={field.onChange}

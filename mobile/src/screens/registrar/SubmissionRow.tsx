@@ -8,8 +8,13 @@ import VehicleRow from '@/components/vehicles/VehicleRow'
 import { t } from '@/lang/i18n'
 import type { VehicleSummary } from '@/services/generated'
 import { spacing } from '@/theme/layout'
-import { formatRecentTime } from '@/utils/dates'
+import { formatRecentTime, formatShortDate, getCalendarDate, getToday } from '@/utils/dates'
 import { joinDetails } from '@/utils/text'
+
+const formatSubmissionTime = ({ submittedAt, timeZone }: VehicleSummary): string => {
+  const date = getCalendarDate(submittedAt, timeZone)
+  return date === getToday(timeZone) ? formatRecentTime(submittedAt, timeZone) : formatShortDate(date)
+}
 
 interface SubmissionRowProps {
   vehicle: VehicleSummary
@@ -23,10 +28,7 @@ const SubmissionRow = ({ vehicle }: SubmissionRowProps): ReactNode => {
     <>
       <VehicleRow
         vehicle={vehicle}
-        subtitle={joinDetails(
-          t(`common.vehicleTypes.${vehicle.type}`),
-          formatRecentTime(vehicle.submittedAt, vehicle.timeZone),
-        )}
+        subtitle={joinDetails(t(`common.vehicleTypes.${vehicle.type}`), formatSubmissionTime(vehicle))}
         onPress={() => navigation.navigate('VehicleDetail', { vehicleId })}
       />
       {rejectReason !== null && (
