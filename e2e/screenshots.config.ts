@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
 
-import { buildBaseConfig, EMPTY_BACKEND, SCREENSHOT_BACKEND } from './support/servers'
+import { buildBaseConfig, SCREENSHOT_BACKEND } from './support/servers'
 
-export default defineConfig(buildBaseConfig([SCREENSHOT_BACKEND, EMPTY_BACKEND]), { testDir: 'screenshots' })
+export default defineConfig(buildBaseConfig([SCREENSHOT_BACKEND]), { testDir: 'screenshots' })

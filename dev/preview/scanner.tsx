@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactNode, useEffect } from 'react'
+import { type CSSProperties, type ReactNode, useEffect, useEffectEvent } from 'react'
 
 import type { CameraPermission, CameraPreviewProps, Scanner } from '@/device/Device'
 
@@ -7,6 +7,8 @@ import { SCAN_EVENT, STORAGE_KEYS } from './controls'
 
 const NEW_TAG = 'new-tag'
 const MAX_RECENT_COUNT = 8
+/** A camera reports a code for as long as it is in view; the stand-in reports it twice. */
+const REPEAT_DELAY_MS = 1600
 
 const getRecentCodes = (): string[] => localStorage.getItem(STORAGE_KEYS.recentCodes)?.split(' ') ?? []
 
@@ -16,23 +18,35 @@ const createBlankTag = (): string => {
   return payload
 }
 
+const dispatchScan = (code: string): void => {
+  window.dispatchEvent(new CustomEvent(SCAN_EVENT, { detail: code }))
+}
+
 const CameraPreview = ({ isTorchOn, onCodeScanned }: CameraPreviewProps): ReactNode => {
+  const reportCode = useEffectEvent(onCodeScanned)
+
   useEffect(() => {
+    let repeatTimer: number | undefined
     const handleScan = (event: Event): void => {
       if (event instanceof CustomEvent) {
-        onCodeScanned(String(event.detail))
+        reportCode(String(event.detail))
+        window.clearTimeout(repeatTimer)
+        repeatTimer = window.setTimeout(() => reportCode(String(event.detail)), REPEAT_DELAY_MS)
       }
     }
     window.addEventListener(SCAN_EVENT, handleScan)
-    return () => window.removeEventListener(SCAN_EVENT, handleScan)
-  }, [onCodeScanned])
+    return () => {
+      window.removeEventListener(SCAN_EVENT, handleScan)
+      window.clearTimeout(repeatTimer)
+    }
+  }, [])
 
   return (
     <div data-testid="camera" style={{ ...cameraStyle, filter: isTorchOn ? 'brightness(1.5)' : undefined }}>
       <select
         aria-label="Simulate a scan"
         value=""
-        onChange={({ target: { value } }) => onCodeScanned(value === NEW_TAG ? createBlankTag() : value)}
+        onChange={({ target: { value } }) => dispatchScan(value === NEW_TAG ? createBlankTag() : value)}
         style={selectStyle}
       >
         <option value="">Simulate a scan…</option>

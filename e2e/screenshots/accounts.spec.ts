@@ -1,6 +1,5 @@
-import { overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAccount, openAddForm, recordTopup, selectOption } from '../support/setupScreens'
+import { openAccount, openAddForm, recordTopup } from '../support/setupScreens'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
 
@@ -22,7 +21,7 @@ test('account list', async ({ app, captureScreen }) => {
 })
 
 test('empty account list', async ({ app, captureScreen }) => {
-  await overrideResponse(app, '/accounts*', EMPTY_PAGE)
+  await app.overrideResponse('/accounts*', EMPTY_PAGE)
   await app.openAs('admin')
   await app.openDrawerDestination('Customer accounts')
   await expect(app.getText('No accounts yet')).toBeVisible()
@@ -66,14 +65,14 @@ test('advance account with the longest values', async ({ app, captureScreen }) =
 })
 
 test('overpaid account without activity or vehicles', async ({ app, captureScreen }) => {
-  await overrideResponse(app, '/accounts/*', { balanceMinor: -2_500_000, vehicleCount: 0 })
-  await overrideResponse(app, '/accounts/*/entries*', EMPTY_PAGE)
-  await overrideResponse(app, '/vehicles*', EMPTY_PAGE)
+  await app.overrideResponse('/accounts/*', { balanceMinor: -2_500_000, vehicleCount: 0 })
+  await app.overrideResponse('/accounts/*/entries*', EMPTY_PAGE)
+  await app.overrideResponse('/vehicles*', EMPTY_PAGE)
   await openAccount(app, 'Harbour Haulage')
   await expect(app.getText('No activity yet')).toBeVisible()
   await captureScreen('accounts/in-credit')
 
-  await selectOption(app, 'Vehicles')
+  await app.selectOption('Vehicles')
   await expect(app.getText('No vehicles linked')).toBeVisible()
   await captureScreen('accounts/vehicles-empty')
 })
@@ -108,7 +107,7 @@ test('adjustment', async ({ app, captureScreen }) => {
 
 test('account vehicles', async ({ app, captureScreen }) => {
   await openAccount(app, 'Harbour Haulage')
-  await selectOption(app, 'Vehicles')
+  await app.selectOption('Vehicles')
   await expect(app.getButton(/^Unlink/).first()).toBeVisible()
   await captureScreen('accounts/vehicles')
 
@@ -154,7 +153,7 @@ test('statement loading and too large', async ({ app, captureScreen }) => {
 
   const json = { code: 'validation_failed', message: 'too many entries', fieldErrors: { endDate: 'too many entries' } }
   await app.page.route('**/statement*', (route) => route.fulfill({ status: 422, json }))
-  await selectOption(app, 'Last month')
+  await app.selectOption('Last month')
   await expect(app.getText('Too many entries to show')).toBeVisible()
   await captureScreen('accounts/statement-too-large')
 })

@@ -1,4 +1,3 @@
-import { getRow, overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
@@ -6,18 +5,18 @@ const EMPTY_PAGE = { items: [], nextCursor: null }
 test('my cash', async ({ app, captureScreen }) => {
   await app.openAs('filler')
   await app.openTab('My cash')
-  await expect(getRow(app, 'Balanced').first()).toBeVisible()
+  await expect(app.getRow('Balanced').first()).toBeVisible()
   await captureScreen('handovers/my-cash')
 
   await app.disconnectApi()
-  await getRow(app, 'Balanced').first().click()
+  await app.getRow('Balanced').first().click()
   await expect(app.getText('Couldn’t load this handover')).toBeVisible()
   await app.pressButton('Back')
   await captureScreen('handovers/my-cash-offline')
 })
 
 test('my cash without fills', async ({ app, captureScreen }) => {
-  await overrideResponse(app, '/cash-handovers**', EMPTY_PAGE)
+  await app.overrideResponse('/cash-handovers**', EMPTY_PAGE)
   await app.openAs('filler')
   await app.openTab('My cash')
   await expect(app.getText('No handovers yet')).toBeVisible()
@@ -43,7 +42,7 @@ test('cash count', async ({ app, captureScreen }) => {
   await expect(app.getText('To count')).toBeVisible()
   await captureScreen('handovers/cash')
 
-  await getRow(app, 'since').first().click()
+  await app.getRow('since').first().click()
   await expect(app.getField('Cash counted')).toBeVisible()
   await captureScreen('handovers/count')
 
@@ -63,7 +62,7 @@ test('count of fills that changed', async ({ app, captureScreen }) => {
   await app.page.route(`${app.apiUrl}/cash-handovers`, (route) => route.fulfill({ status: 409, json: refusal }))
   await app.openAs('incharge')
   await app.openTab('Cash')
-  await getRow(app, 'since').first().click()
+  await app.getRow('since').first().click()
   await app.getField('Cash counted').fill('99,999,999.99')
   await app.getField('Note').fill('Counted twice')
 
@@ -73,12 +72,12 @@ test('count of fills that changed', async ({ app, captureScreen }) => {
     totals: { cashFillCount: 214 },
     lastFillAt: new Date(),
   }
-  await overrideResponse(app, '/cash-handovers/pending?fillerId*', { items: [changedFills] })
+  await app.overrideResponse('/cash-handovers/pending?fillerId*', { items: [changedFills] })
   await app.pressButton('Record handover')
   await expect(app.getText(/when you began/)).toBeVisible()
   await captureScreen('handovers/count-changed')
 
-  await overrideResponse(app, '/cash-handovers/pending?fillerId*', EMPTY_PAGE)
+  await app.overrideResponse('/cash-handovers/pending?fillerId*', EMPTY_PAGE)
   await app.pressButton('Record handover')
   await expect(app.getText('Nothing to count')).toBeVisible()
   await captureScreen('handovers/count-empty')
@@ -87,11 +86,12 @@ test('count of fills that changed', async ({ app, captureScreen }) => {
 test('all handovers', async ({ app, captureScreen }) => {
   await app.openAs('admin')
   await app.openDrawerDestination('Cash handovers')
-  await expect(getRow(app, 'Balanced').first()).toBeVisible()
+  await expect(app.getRow('Balanced').first()).toBeVisible()
   await captureScreen('handovers/list')
 
   await app.page.getByRole('checkbox', { name: 'Short' }).click()
-  await getRow(app, /\d short$/)
+  await app
+    .getRow(/\d short$/)
     .first()
     .click()
   await expect(app.getText('Counted by')).toBeVisible()
@@ -106,7 +106,7 @@ test('all handovers', async ({ app, captureScreen }) => {
 test('corrected handover', async ({ app, captureScreen }) => {
   await app.openAs('incharge')
   await app.openTab('Cash')
-  await getRow(app, 'corrected').first().click()
+  await app.getRow('corrected').first().click()
   await expect(app.getText('As corrected')).toBeVisible()
   await captureScreen('handovers/detail-corrected')
 })

@@ -1,6 +1,5 @@
-import { overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAddForm, openLocation, selectOption } from '../support/setupScreens'
+import { openAddForm, openLocation } from '../support/setupScreens'
 
 const LONGEST_NAME = 'Murtala Muhammed International Airport Road Mother Station 2'
 
@@ -21,7 +20,7 @@ test('location list', async ({ app, captureScreen }) => {
 })
 
 test('empty location list', async ({ app, captureScreen }) => {
-  await overrideResponse(app, '/locations*', { items: [] })
+  await app.overrideResponse('/locations*', { items: [] })
   await app.openAs('admin')
   await app.openDrawerDestination('Locations')
   await expect(app.getText('No locations yet')).toBeVisible()
@@ -36,7 +35,7 @@ test('location form', async ({ app, captureScreen }) => {
   await app.pressButton(/^Time zone/)
   await app.page.getByRole('searchbox').fill('ind')
   await captureScreen('locations/time-zones')
-  await selectOption(app, 'India')
+  await app.selectOption('India')
 
   await app.getField('Name').fill(LONGEST_NAME)
   await app.getField('Code').fill('MMA2')
@@ -75,8 +74,8 @@ test('location edit form offline', async ({ app, captureScreen }) => {
 
 test('inactive location without a price or dispensers', async ({ app, captureScreen }) => {
   const values = { name: LONGEST_NAME, active: false, currentPrice: null, scheduledPrices: [], dispensers: [] }
-  await overrideResponse(app, '/locations/*', values)
-  await overrideResponse(app, '/locations/*/prices*', { items: [] })
+  await app.overrideResponse('/locations/*', values)
+  await app.overrideResponse('/locations/*/prices*', { items: [] })
   await app.openAs('admin')
   await app.openDrawerDestination('Locations')
   await app.pressButton(/^Lekki Station/)
@@ -96,7 +95,7 @@ test('price form', async ({ app, captureScreen }) => {
   await captureScreen('locations/price-errors')
 
   await app.getField('New price per kg').fill('535')
-  await selectOption(app, 'Later')
+  await app.selectOption('Later')
   await captureScreen('locations/price-scheduled')
 
   await app.pressButton('Schedule price')

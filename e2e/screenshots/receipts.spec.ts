@@ -1,5 +1,4 @@
 import type { AppDriver } from '../support/AppDriver'
-import { getRow, overrideResponse } from '../support/moneyScreens'
 import { expect, test } from '../support/screenshotFixtures'
 
 const RECEIPT_NUMBER = /-\d{8}-/
@@ -22,11 +21,11 @@ const showSharedImage = async (app: AppDriver): Promise<void> => {
 test('receipt history', async ({ app, captureScreen }) => {
   await app.openAs('admin')
   await app.openDrawerDestination('Receipts')
-  await expect(getRow(app, RECEIPT_NUMBER).first()).toBeVisible()
+  await expect(app.getRow(RECEIPT_NUMBER).first()).toBeVisible()
   await captureScreen('receipts/history')
 
   await app.page.getByRole('checkbox', { name: 'Void' }).click()
-  await expect(getRow(app, / Void /).first()).toBeVisible()
+  await expect(app.getRow(/ Void /).first()).toBeVisible()
   await captureScreen('receipts/history-void')
 
   await app.page.getByRole('searchbox').fill('nothing')
@@ -50,7 +49,7 @@ test('receipt history states', async ({ app, captureScreen }) => {
   await captureScreen('receipts/error')
 
   await app.restoreApi()
-  await overrideResponse(app, '/receipts?*', { items: [], nextCursor: null })
+  await app.overrideResponse('/receipts?*', { items: [], nextCursor: null })
   await app.page.reload()
   await app.openTab('Receipts')
   await expect(app.getText('No receipts yet')).toBeVisible()
@@ -60,7 +59,8 @@ test('receipt history states', async ({ app, captureScreen }) => {
 test('receipt', async ({ app, captureScreen }) => {
   await app.openAs('filler')
   await app.openTab('Receipts')
-  await getRow(app, / Advance IKJ/)
+  await app
+    .getRow(/ Advance IKJ/)
     .first()
     .click()
   await expect(app.getButton('Print')).toBeVisible()
@@ -68,7 +68,8 @@ test('receipt', async ({ app, captureScreen }) => {
 
   await app.pressButton('Close')
   await app.disconnectApi()
-  await getRow(app, / Advance IKJ/)
+  await app
+    .getRow(/ Advance IKJ/)
     .first()
     .click()
   await expect(app.getText(/^Offline/)).toBeVisible()
@@ -82,11 +83,12 @@ test('receipt', async ({ app, captureScreen }) => {
 })
 
 test('void receipt with the longest values', async ({ app, captureScreen }) => {
-  await overrideResponse(app, '/receipts/*', LONGEST_VALUES)
+  await app.overrideResponse('/receipts/*', LONGEST_VALUES)
   await app.openAs('incharge')
   await app.openTab('Receipts')
   await app.page.getByRole('checkbox', { name: 'Void' }).click()
-  await getRow(app, / Void /)
+  await app
+    .getRow(/ Void /)
     .first()
     .click()
   await app.pressButton('Open the corrected receipt')
@@ -106,7 +108,8 @@ test('void receipt with the longest values', async ({ app, captureScreen }) => {
 test('correction form', async ({ app, captureScreen }) => {
   await app.openAs('admin')
   await app.openDrawerDestination('Receipts')
-  await getRow(app, / Advance \w+-/)
+  await app
+    .getRow(/ Advance \w+-/)
     .first()
     .click()
   await app.pressButton('Correct fill')
@@ -126,7 +129,8 @@ test('correction form', async ({ app, captureScreen }) => {
 test('correction submission', async ({ app, captureScreen }) => {
   await app.openAs('incharge')
   await app.openTab('Receipts')
-  await getRow(app, / Cash IKJ/)
+  await app
+    .getRow(/ Cash IKJ/)
     .first()
     .click()
   await app.pressButton('Correct fill')

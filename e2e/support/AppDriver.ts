@@ -35,6 +35,11 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true })
   }
 
+  /** Finds a tappable row by a part of its text. */
+  getRow(text: string | RegExp): Locator {
+    return this.page.getByRole('button', { name: text })
+  }
+
   getField(name: string | RegExp): Locator {
     return this.page.getByRole('textbox', { name, exact: true })
   }
@@ -48,6 +53,19 @@ export class AppDriver {
 
   async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).click()
+  }
+
+  async selectOption(namePrefix: string): Promise<void> {
+    await this.page.getByRole('radio', { name: new RegExp(`^${namePrefix}`) }).click()
+  }
+
+  /** Waits for the result, because the rows on screen are replaced when it arrives. */
+  async searchList(text: string): Promise<void> {
+    const searchResponse = this.page.waitForResponse(
+      (response) => new URL(response.url()).searchParams.get('q') === text,
+    )
+    await this.page.getByRole('searchbox').fill(text)
+    await searchResponse
   }
 
   async confirmDialog(buttonName: string): Promise<void> {
@@ -108,6 +126,15 @@ export class AppDriver {
       },
       { times: 1 },
     )
+  }
+
+  /** Merges `values` into the server's responses to `pathGlob`. */
+  async overrideResponse(pathGlob: string, values: object): Promise<void> {
+    await this.page.route(this.apiUrl + pathGlob, async (route) => {
+      const response = await route.fetch()
+      const body: unknown = await response.json()
+      await route.fulfill({ response, json: Object.assign({}, body, values) })
+    })
   }
 
   async restoreApi(): Promise<void> {

@@ -19,6 +19,7 @@ export const test = baseTest.extend<Fixtures>({
     const uncaughtErrors: Error[] = []
     page.on('pageerror', (error) => uncaughtErrors.push(error))
     await provide(new AppDriver(page, apiUrl))
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
     expect(uncaughtErrors).toEqual([])
   },
 

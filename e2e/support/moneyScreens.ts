@@ -1,11 +1,9 @@
-import { expect, type Locator } from '@playwright/test'
+import { expect } from '@playwright/test'
 
 import * as api from '@/services/generated'
 
 import type { AppDriver } from './AppDriver'
 import type { Station } from './Station'
-
-export const getRow = (app: AppDriver, text: string | RegExp): Locator => app.page.getByRole('button', { name: text })
 
 export const voidFill = async (
   station: Station,
@@ -19,7 +17,7 @@ export const voidFill = async (
 /** Opens a receipt from the Receipts tab of a Filler or an In-charge. */
 export const openReceipt = async (app: AppDriver, receiptNo: string): Promise<void> => {
   await app.openTab('Receipts')
-  await getRow(app, receiptNo).click()
+  await app.getRow(receiptNo).click()
   await expect(app.getButton('Share text')).toBeVisible()
 }
 
@@ -30,13 +28,4 @@ export const correctQuantity = async (app: AppDriver, quantityKg: string): Promi
   await app.pressButton('Wrong quantity')
   await app.pressButton('Void and replace')
   await app.confirmDialog('Void and replace')
-}
-
-/** Merges `values` into the server's responses to `pathGlob`. */
-export const overrideResponse = async (app: AppDriver, pathGlob: string, values: object): Promise<void> => {
-  await app.page.route(app.apiUrl + pathGlob, async (route) => {
-    const response = await route.fetch()
-    const body: unknown = await response.json()
-    await route.fulfill({ response, json: Object.assign({}, body, values) })
-  })
 }

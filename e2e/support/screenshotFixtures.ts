@@ -6,12 +6,24 @@ import type { Page } from '@playwright/test'
 import { test as baseTest, expect } from './fixtures'
 import { getApiUrl, PROJECT_DIRECTORY, SCREENSHOT_BACKEND } from './servers'
 
+interface Variant {
+  name: string
+  viewport: { width: number; height: number }
+  colorScheme?: 'dark'
+  fontScale?: number
+  isAudited?: boolean
+}
+
 // Light comes last, because the test continues in it.
-const VARIANTS = [
-  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 }, isAudited: false },
-  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, isAudited: true },
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
-] as const
+const VARIANTS: Variant[] = [
+  { name: 'small', viewport: { width: 320, height: 568 } },
+  { name: 'large-text', viewport: { width: 430, height: 932 }, fontScale: 1.3 },
+  { name: 'dark', viewport: { width: 390, height: 844 }, colorScheme: 'dark', isAudited: true },
+  { name: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
+]
+
+/** Approximates the system font scale, which enlarges all text except icons and fitted text. */
+const SCALED_TEXT_SELECTOR = '[dir="auto"]:not([aria-hidden="true"], [data-testid="fitted-text"])'
 
 const ACCESSIBILITY_RULES = [
   'color-contrast',
@@ -56,7 +68,8 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     await provide(async (name) => {
       for (const variant of VARIANTS) {
         await page.setViewportSize(variant.viewport)
-        await page.emulateMedia({ colorScheme: variant.colorScheme })
+        await page.emulateMedia({ colorScheme: variant.colorScheme ?? 'light' })
+        await page.addStyleTag({ content: `${SCALED_TEXT_SELECTOR} { zoom: ${variant.fontScale ?? 1} }` })
         await saveStableScreenshot(page, path.join(PROJECT_DIRECTORY, 'screenshots', variant.name, `${name}.png`))
         if (variant.isAudited) {
           expect.soft(await listAccessibilityViolations(page), `${name} (${variant.name})`).toEqual([])

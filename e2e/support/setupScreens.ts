@@ -5,9 +5,7 @@ import type { AppDriver } from './AppDriver'
 const openRecord = async (app: AppDriver, destination: string, name: string): Promise<void> => {
   await app.openAs('admin')
   await app.openDrawerDestination(destination)
-  const searchResponse = app.page.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === name)
-  await app.page.getByRole('searchbox').fill(name)
-  await searchResponse
+  await app.searchList(name)
   await app.page.getByRole('button', { name }).click()
   await expect(app.page.getByRole('heading', { name })).toBeVisible()
 }
@@ -24,9 +22,6 @@ export const openAddForm = async (app: AppDriver, destination: string): Promise<
   await app.pressButton('Add')
 }
 
-export const selectOption = (app: AppDriver, namePrefix: string): Promise<void> =>
-  app.page.getByRole('radio', { name: new RegExp(`^${namePrefix}`) }).click()
-
 /** From an account's screen: submits and confirms a payment or a top-up. */
 export const recordTopup = async (
   app: AppDriver,
@@ -41,10 +36,8 @@ export const recordTopup = async (
 
 /** From an account's screen: finds the vehicle and opens the confirmation that links it. */
 export const selectVehicleToLink = async (app: AppDriver, regNumber: string): Promise<void> => {
-  await selectOption(app, 'Vehicles')
+  await app.selectOption('Vehicles')
   await app.pressButton('Link vehicle')
-  const searchResponse = app.page.waitForResponse((response) => response.url().includes(`q=${regNumber}`))
-  await app.page.getByRole('searchbox').fill(regNumber)
-  await searchResponse
+  await app.searchList(regNumber)
   await app.pressButton(new RegExp(`^${regNumber}`))
 }

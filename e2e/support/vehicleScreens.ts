@@ -11,17 +11,10 @@ export const openVehicleRow = async (app: AppDriver, regNumber: string): Promise
   await expect(app.page.getByRole('heading', { name: regNumber })).toBeVisible()
 }
 
-/** Waits for the result, because the rows on screen are replaced when it arrives. */
-export const searchVehicles = async (app: AppDriver, text: string): Promise<void> => {
-  const searchResponse = app.page.waitForResponse((response) => response.url().includes(`/vehicles?q=${text}`))
-  await app.page.getByRole('searchbox').fill(text)
-  await searchResponse
-}
-
 /** Opens a vehicle from the Admin's Vehicles screen. */
 export const openAdminVehicle = async (app: AppDriver, regNumber: string): Promise<void> => {
   await app.openDrawerDestination('Vehicles')
-  await searchVehicles(app, regNumber)
+  await app.searchList(regNumber)
   await openVehicleRow(app, regNumber)
 }
 

@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import { choosePayment, openFillForm, QUANTITY_FIELD } from '../support/fillSteps'
 import { expect, test } from '../support/fixtures'
-import { openAccount, openAddForm, recordTopup, selectOption, selectVehicleToLink } from '../support/setupScreens'
+import { openAccount, openAddForm, recordTopup, selectVehicleToLink } from '../support/setupScreens'
 import { generateSuffix } from '../support/Station'
 
 const CREDIT_ACCOUNT = {
@@ -17,7 +17,7 @@ test('an advance account that the Admin sets up pays for fills within its balanc
   const { regNumber } = await station.createAdmittedVehicle()
   await openAddForm(app, 'Customer accounts')
   await app.getField('Customer name').fill(name)
-  await selectOption(app, 'Advance')
+  await app.selectOption('Advance')
   await app.pressButton('Save account')
   await recordTopup(app, 'Record top-up', '3,000')
   await selectVehicleToLink(app, regNumber)
@@ -88,7 +88,7 @@ test('an adjustment can reduce the amount owed', async ({ app, station }) => {
   await openAccount(app, account.name)
   await app.pressButton('Adjust balance')
 
-  await selectOption(app, 'Customer owes less')
+  await app.selectOption('Customer owes less')
   await app.getField('Amount').fill('250')
   await app.getField('Note').fill('Agreed discount')
   await app.pressButton('Continue')
@@ -127,7 +127,7 @@ test('an unlinked vehicle leaves the account', async ({ app, station }) => {
   const account = await station.createAccount(CREDIT_ACCOUNT)
   const { regNumber } = await station.createPendingVehicle({ accountId: account.id })
   await openAccount(app, account.name)
-  await selectOption(app, 'Vehicles')
+  await app.selectOption('Vehicles')
 
   await app.pressButton(`Unlink ${regNumber}`)
   await app.confirmDialog('Unlink')
@@ -166,7 +166,7 @@ test('the statement CSV covers the selected period', async ({ app, station }) =>
   await app.pressButton('Statement')
 
   const thisMonthCsv = (await app.readSharedContent('Share CSV')).toString()
-  await selectOption(app, 'Last month')
+  await app.selectOption('Last month')
   const lastMonthCsv = (await app.readSharedContent('Share CSV')).toString()
 
   expect(thisMonthCsv).toContain('Brought forward')

@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { correctQuantity, getRow, openReceipt, voidFill } from '../support/moneyScreens'
+import { correctQuantity, openReceipt, voidFill } from '../support/moneyScreens'
 
 test('a void receipt and its replacement link to each other', async ({ app, station }) => {
   const fill = await station.createFill()
@@ -52,8 +52,8 @@ test('an Admin corrects the price', async ({ app, station }) => {
   await app.open(station.admin)
   await app.openDrawerDestination('Receipts')
   await app.page.getByRole('searchbox').fill(fill.receiptNo)
-  await expect(getRow(app, /-\d{8}-/)).toHaveCount(1)
-  await getRow(app, fill.receiptNo).click()
+  await expect(app.getRow(/-\d{8}-/)).toHaveCount(1)
+  await app.getRow(fill.receiptNo).click()
 
   await app.pressButton('Correct fill')
   await app.getField('Price per kg').fill('520')

@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from '../support/fixtures'
 import { receiveCode } from '../support/mail'
 import { EMPTY_BACKEND, getApiUrl, getBackendEnvironment, PROJECT_DIRECTORY } from '../support/servers'
-import { selectOption } from '../support/setupScreens'
 import { signInWithPassword, signOut } from '../support/signIn'
 import { generateEmail } from '../support/users'
 
@@ -58,7 +57,7 @@ test('the first Admin sets up a station whose Filler sees only the Filler screen
     await app.pressButton(/^Invite your staff/)
     await app.getField('Name').fill('Femi Ade')
     await app.getField('Login email').fill(fillerEmail)
-    await selectOption(app, 'Filler Boy')
+    await app.selectOption('Filler Boy')
     await page.getByRole('checkbox', { name: 'Ikeja Station' }).check()
     await app.pressButton('Save and send invitation')
     await expect(app.getText('Femi Ade added')).toBeVisible()

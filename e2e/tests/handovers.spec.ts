@@ -2,13 +2,13 @@ import * as api from '@/services/generated'
 
 import { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
-import { correctQuantity, getRow, voidFill } from '../support/moneyScreens'
+import { correctQuantity, voidFill } from '../support/moneyScreens'
 import type { Station } from '../support/Station'
 
 const startCount = async (app: AppDriver, station: Station, cashCounted: string): Promise<void> => {
   await app.open(await station.getStaff('incharge'))
   await app.openTab('Cash')
-  await getRow(app, 'Femi Ade').click()
+  await app.getRow('Femi Ade').click()
   await app.getField('Cash counted').fill(cashCounted)
 }
 
@@ -20,7 +20,7 @@ test('correcting a mistyped cash fill brings a short handover to zero', async ({
   await expect(app.getText('Handed over by Femi Ade')).toBeVisible()
   await expect(app.getText('₦47,250.00 short')).toBeVisible()
 
-  await getRow(app, fill.receiptNo).click()
+  await app.getRow(fill.receiptNo).click()
   await correctQuantity(app, '10,5')
   await app.pressButton('Close')
 
@@ -64,7 +64,7 @@ test('a fill made during the count is left for the next handover', async ({ app,
   await app.open(await station.getStaff('filler'))
   await app.openTab('My cash')
   await expect(app.getText('4 kg · 1 fill')).toBeVisible()
-  await expect(getRow(app, '₦5,250.00 Balanced')).toBeVisible()
+  await expect(app.getRow('₦5,250.00 Balanced')).toBeVisible()
 })
 
 test('a correction during the count shows the new expected amount and keeps the count', async ({ app, station }) => {

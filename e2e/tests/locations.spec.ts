@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { openAddForm, openLocation, selectOption } from '../support/setupScreens'
+import { openAddForm, openLocation } from '../support/setupScreens'
 import { generateSuffix, type Station } from '../support/Station'
 
 const NEXT_YEAR = new Date().getFullYear() + 1
@@ -19,7 +19,7 @@ test('a new location takes the time zone found by city', async ({ app }) => {
   await app.getField('Code').fill(` ${code.toLowerCase()} `)
   await app.pressButton('Time zone: Nigeria · Africa/Lagos')
   await app.page.getByRole('searchbox').fill('delhi')
-  await selectOption(app, 'India')
+  await app.selectOption('India')
   await app.pressButton('Save location')
 
   await expect(app.getText(`${code} · Asia/Kolkata`)).toBeVisible()
@@ -79,7 +79,7 @@ test('a scheduled price starts at the entered time in the location’s zone', as
   await app.pressButton('Change price')
 
   await app.getField('New price per kg').fill('520')
-  await selectOption(app, 'Later')
+  await app.selectOption('Later')
   await app.pressButton(/^Date/)
   await app.answerPicker(`${NEXT_YEAR}-03-15`)
   await app.pressButton(/^Time/)

@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { getRow, openReceipt, voidFill } from '../support/moneyScreens'
+import { openReceipt, voidFill } from '../support/moneyScreens'
 
 const MARKUP_NAME = `<b>Ọ̀yọ́</b> & "Сын's" 加气站`
 
@@ -10,13 +10,13 @@ test('search finds a receipt by part of its vehicle or receipt number', async ({
   const second = await station.createFill()
   await app.open(await station.getStaff('filler'))
   await app.openTab('Receipts')
-  await expect(getRow(app, station.location.code)).toHaveCount(2)
+  await expect(app.getRow(station.location.code)).toHaveCount(2)
 
   await app.page.getByRole('searchbox').fill(` ${first.regNumber.slice(-6).toLowerCase()} `)
-  await expect(getRow(app, station.location.code)).toHaveText([new RegExp(first.receiptNo)])
+  await expect(app.getRow(station.location.code)).toHaveText([new RegExp(first.receiptNo)])
 
   await app.page.getByRole('searchbox').fill(second.receiptNo.slice(-7))
-  await expect(getRow(app, station.location.code)).toHaveText([new RegExp(second.receiptNo)])
+  await expect(app.getRow(station.location.code)).toHaveText([new RegExp(second.receiptNo)])
 })
 
 test('the payment filter leaves only receipts of that type', async ({ app, station }) => {
@@ -29,7 +29,7 @@ test('the payment filter leaves only receipts of that type', async ({ app, stati
   await app.pressButton('Payment')
   await app.page.getByRole('radio', { name: 'Credit' }).click()
 
-  await expect(getRow(app, station.location.code)).toHaveText([new RegExp(creditFill.receiptNo)])
+  await expect(app.getRow(station.location.code)).toHaveText([new RegExp(creditFill.receiptNo)])
 })
 
 test('the date filter hides receipts outside its range', async ({ app, station }) => {

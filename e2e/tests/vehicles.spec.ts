@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
 import { generateSuffix, generateTagPayload, type Station } from '../support/Station'
-import { openAdminVehicle, openVehicleRow, searchVehicles } from '../support/vehicleScreens'
+import { openAdminVehicle, openVehicleRow } from '../support/vehicleScreens'
 
 const fetchScanResult = async (station: Station, scannedCode: string) =>
   (await api.scanVehicle({ client: station.admin.client, query: { scannedCode } })).data.result
@@ -38,7 +38,7 @@ test('the test filter lists only overdue vehicles', async ({ app, station }) => 
 test('a link from Overview replaces the earlier search with its filter', async ({ app }) => {
   await app.openAs('admin')
   await app.openDrawerDestination('Vehicles')
-  await searchVehicles(app, 'nobody')
+  await app.searchList('nobody')
   await app.openDrawerDestination('Overview')
 
   await app.pressButton(/overdue/)
@@ -69,7 +69,7 @@ test('a registrar finds a vehicle by number and replaces its lost tag', async ({
   const newPayload = generateTagPayload()
   await app.open(await station.getStaff('registrar'))
   await app.pressButton('Find a vehicle')
-  await searchVehicles(app, regNumber.replace('-', '').toLowerCase())
+  await app.searchList(regNumber.replace('-', '').toLowerCase())
   await openVehicleRow(app, regNumber)
 
   await app.pressButton('Replace tag')

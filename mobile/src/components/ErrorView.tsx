@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { t } from '@/lang/i18n'
-import { getErrorText } from '@/services/ApiError'
+import { getErrorCode, getErrorText } from '@/services/ApiError'
 
 import Button from './Button'
 import StateView from './StateView'
@@ -15,10 +15,11 @@ interface ErrorViewProps {
 
 const ErrorView = ({ title, error, onRetry }: ErrorViewProps): ReactNode => {
   useAnnouncement(title)
+  const isPermanent = ['not_found', 'forbidden'].includes(getErrorCode(error))
 
   return (
     <StateView icon="cloud-alert-outline" tone="error" title={title} message={getErrorText(error)}>
-      <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+      {!isPermanent && <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />}
     </StateView>
   )
 }

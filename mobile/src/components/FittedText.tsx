@@ -34,7 +34,7 @@ const FittedText = ({ variant, children, ...textProps }: FittedTextProps): React
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Text {...textProps} variant={variant} maxFontSizeMultiplier={1} style={{ fontSize }}>
+      <Text {...textProps} testID="fitted-text" variant={variant} maxFontSizeMultiplier={1} style={{ fontSize }}>
         {children}
       </Text>
     </View>

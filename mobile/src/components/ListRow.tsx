@@ -11,6 +11,7 @@ import Touchable from './Touchable'
 export interface ListRowProps {
   title: string
   titleColor?: ColorName
+  titleVariant?: 'strong' | 'plate'
   subtitle?: string
   leading?: ReactNode
   /** A pill or an amount. It moves under the text when both do not fit on one line. */
@@ -19,13 +20,22 @@ export interface ListRowProps {
   onPress?: () => void
 }
 
-const ListRow = ({ title, titleColor, subtitle, leading, trailing, hasChevron, onPress }: ListRowProps): ReactNode => {
+const ListRow = ({
+  title,
+  titleColor,
+  titleVariant = 'strong',
+  subtitle,
+  leading,
+  trailing,
+  hasChevron,
+  onPress,
+}: ListRowProps): ReactNode => {
   const content = (
     <View style={[layout.row, styles.row]}>
       {leading}
       <View style={styles.body}>
         <View style={styles.text}>
-          <Text variant="strong" color={titleColor} numberOfLines={3}>
+          <Text variant={titleVariant} color={titleColor} numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (

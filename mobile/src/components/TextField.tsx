@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, use } from 'react'
 import { TextInput as NativeTextInput, type StyleProp, View, type ViewStyle } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 
+import { t } from '@/lang/i18n'
 import { useColors } from '@/theme/ColorsContext'
 import { size } from '@/theme/layout'
 import { MAX_FONT_SCALE } from '@/theme/typography'
@@ -24,6 +25,14 @@ const TextField = ({ label, errorText, helperText, suffix, action, style, ...pro
   const colors = useColors()
   const isInSheet = use(IsInSheetContext)
   const suffixElement = suffix ? <TextInput.Affix text={suffix} /> : undefined
+  const errorElement = errorText ? (
+    <TextInput.Icon
+      icon="alert-circle"
+      color={colors.error}
+      accessibilityLabel={t('common.correctField', { label })}
+      tabIndex={-1}
+    />
+  ) : undefined
   const actionElement = action && (
     <TextInput.Icon icon={action.icon} accessibilityLabel={action.label} onPress={action.onPress} />
   )
@@ -36,7 +45,7 @@ const TextField = ({ label, errorText, helperText, suffix, action, style, ...pro
         accessibilityLabel={label}
         error={errorText !== undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        right={actionElement ?? suffixElement}
+        right={actionElement ?? suffixElement ?? errorElement}
         render={({ ref, ...inputProps }) =>
           isInSheet ? (
             <BottomSheetTextInput {...inputProps} ref={(input) => ref?.(input)} />

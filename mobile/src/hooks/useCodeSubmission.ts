@@ -8,6 +8,8 @@ import { type CodeKind, parseScannedCode } from '@/utils/scanCodes'
 
 /** How long the camera's repeats of a handled code are ignored. */
 const REPEAT_INTERVAL_MS = 2500
+/** On return to the camera it may still point at the last code, such as the tag of the vehicle just allowed in. */
+const RETURN_INTERVAL_MS = 1500
 
 /** Handles a well-formed code. A returned text, or a thrown error, is shown as the reason for refusing it. */
 export type CodeHandler = (code: string) => Promise<string | undefined>
@@ -26,11 +28,11 @@ export const useCodeSubmission = (expectedKind: CodeKind, onCode: CodeHandler): 
   const [cameraErrorText, setCameraErrorText] = useState<string>()
   // Refs, because the camera delivers several events before the next render.
   const isLocked = useRef(false)
-  const lastScan = useRef<{ input: string; handledAt: number } | null>(null)
+  const lastScan = useRef({ input: '', ignoredUntil: 0 })
 
   useFocusEffect(
     useCallback(() => {
-      lastScan.current = null
+      lastScan.current.ignoredUntil = Date.now() + RETURN_INTERVAL_MS
       setCameraErrorText(undefined)
     }, []),
   )
@@ -50,14 +52,14 @@ export const useCodeSubmission = (expectedKind: CodeKind, onCode: CodeHandler): 
   }
 
   const submitCameraCode = async (input: string): Promise<void> => {
-    const isRepeat = lastScan.current?.input === input && Date.now() - lastScan.current.handledAt < REPEAT_INTERVAL_MS
+    const isRepeat = lastScan.current.input === input && Date.now() < lastScan.current.ignoredUntil
     if (isLocked.current || isRepeat) {
       return
     }
     isLocked.current = true
     const errorText = await submitCode(input)
     isLocked.current = false
-    lastScan.current = { input, handledAt: Date.now() }
+    lastScan.current = { input, ignoredUntil: Date.now() + REPEAT_INTERVAL_MS }
     setCameraErrorText(errorText)
     if (errorText) {
       void playHaptics('error')

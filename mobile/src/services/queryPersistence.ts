@@ -3,9 +3,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
 import * as z from 'zod'
 
+import { appVersion } from '@/config/appVersion'
 import { getAccessScope, useSessionStore } from '@/stores/sessionStore'
-
-import { version as appVersion } from '../../package.json'
 
 const STORAGE_KEY = 'fillgate.queries'
 

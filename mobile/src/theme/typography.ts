@@ -23,6 +23,7 @@ export const textVariants = {
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22 },
+  plate: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 22, letterSpacing: 0.2 },
   header: { fontFamily: fontFamilies.semibold, fontSize: 19, lineHeight: 24 },
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   display: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 42, letterSpacing: -0.6 },

@@ -14,6 +14,7 @@ interface VehicleRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing' | '
 const VehicleRow = ({ vehicle, ...rowProps }: VehicleRowProps): ReactNode => (
   <ListRow
     title={vehicle.regNumber}
+    titleVariant="plate"
     subtitle={vehicle.ownerName}
     leading={<VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} />}
     trailing={<VehicleStatusPill status={vehicle.status} />}

@@ -9,6 +9,7 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
+  correctField: 'Correct %{label}',
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',

@@ -30,6 +30,7 @@ const GateEntryRow = ({ entry }: GateEntryRowProps): ReactNode => {
   return (
     <ListRow
       title={regNumber}
+      titleVariant="plate"
       subtitle={joinDetails(formatTime(entry.at, entry.timeZone), entry.reason ?? entry.makeModel)}
       leading={<VehiclePhoto vehicle={{ regNumber, type: entry.vehicleType }} photoUrl={entry.photoUrl} />}
       trailing={isPending ? <Spinner /> : <StatusPill label={t(`gate.today.states.${state}`)} tone={TONES[state]} />}

@@ -18,6 +18,7 @@ interface QueueRowProps {
 const QueueRow = ({ item: { vehicle, account, gateEntry }, now, onPress }: QueueRowProps): ReactNode => (
   <ListRow
     title={vehicle.regNumber}
+    titleVariant="plate"
     subtitle={joinDetails(vehicle.makeModel, formatWaitDuration(gateEntry.at, now))}
     leading={<VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} />}
     trailing={
