@@ -4,6 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from itertools import pairwise
 
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from fillgate.access.models import User
 from fillgate.accounts.models import AccountEntry, AccountEntryKind, AccountKind, CustomerAccount
 from fillgate.audit.models import AuditAction
@@ -95,10 +98,19 @@ def add_ledger(dataset: Dataset, admin: User, account: CustomerAccount, fills: l
     opening_minor = PROFILES_BY_NAME[account.name].closing_balance_minor - sum(entry.amount_minor for entry in entries)
     add_manual_entry(AccountEntryKind.ADJUSTMENT, opening_minor, "Opening balance", get_opening_time(dataset))
 
-    fills_by_id = {fill.id: fill for fill in fills}
-    for entry in sorted(entries, key=lambda entry: (entry.created_at, entry.id)):
+    for entry in entries:
         account.balance_minor += entry.amount_minor
-        entry.balance_after_minor = account.balance_minor
         dataset.add_row(entry)
-        if entry.fill_id is not None:
-            fills_by_id[entry.fill_id].balance_after_minor = account.balance_minor
+
+
+async def update_running_balances(session: AsyncSession) -> None:
+    """Set `balance_after_minor` of every entry and account fill, once all entries exist."""
+    balance_minor = func.sum(AccountEntry.amount_minor).over(
+        partition_by=col(AccountEntry.account_id), order_by=(col(AccountEntry.created_at), col(AccountEntry.id))
+    )
+    for entry, fill, balance_after_minor in await session.exec(
+        select(AccountEntry, Fill, balance_minor).outerjoin(Fill)
+    ):
+        entry.balance_after_minor = int(balance_after_minor)
+        if entry.kind is AccountEntryKind.FILL:
+            fill.balance_after_minor = entry.balance_after_minor

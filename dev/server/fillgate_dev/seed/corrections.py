@@ -35,7 +35,7 @@ class Correction:
 
 
 def plan_corrections(dataset: Dataset, station: Station, fills: list[Fill]) -> list[Correction]:
-    """Choose among the fills of `station`. A correction that changes a balance must follow every other entry."""
+    """Choose among the fills of `station`. Each is corrected shortly after its handover."""
     fleet_vehicle_ids = {fill.vehicle_id for fill in fills if fill.account_name == METRO_CABS}
 
     def find_last_fill(days_ago: int, payment_type: PaymentType, *, is_fleet_vehicle: bool) -> Fill:
@@ -53,14 +53,16 @@ def plan_corrections(dataset: Dataset, station: Station, fills: list[Fill]) -> l
 
     cancelled_fill = find_last_fill(5, PaymentType.CASH, is_fleet_vehicle=False)
     cash_fill = find_last_fill(3, PaymentType.CASH, is_fleet_vehicle=False)
-    advance_fill = find_last_fill(8, PaymentType.ADVANCE, is_fleet_vehicle=True)
+    advance_fill = find_last_fill(6, PaymentType.ADVANCE, is_fleet_vehicle=True)
     fleet_cash_fill = find_last_fill(1, PaymentType.CASH, is_fleet_vehicle=True)
     advance_payment = FillReplacement(quantity_kg=fleet_cash_fill.quantity_kg, payment_type=PaymentType.ADVANCE)
     return [
         Correction(cancelled_fill, dataset.get_time(4, 8.5), "Dispenser fault, no gas was delivered"),
         Correction(cash_fill, dataset.get_time(2, 9.2), "Wrong quantity", halve_quantity(cash_fill)),
-        Correction(advance_fill, dataset.now, "Quantity differs from the meter log", halve_quantity(advance_fill)),
-        Correction(fleet_cash_fill, dataset.now, "Wrong payment type", advance_payment),
+        Correction(
+            advance_fill, dataset.get_time(5, 8.8), "Quantity differs from the meter log", halve_quantity(advance_fill)
+        ),
+        Correction(fleet_cash_fill, dataset.get_time(1, 22.8), "Wrong payment type", advance_payment),
     ]
 
 

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.models import User
 from fillgate.auth.passwords import hash_password
-from fillgate_dev.seed.accounts import add_accounts, add_ledger
+from fillgate_dev.seed.accounts import add_accounts, add_ledger, update_running_balances
 from fillgate_dev.seed.corrections import apply_corrections, plan_corrections
 from fillgate_dev.seed.dataset import Dataset
 from fillgate_dev.seed.fills import add_fills, insert_daily_sales
@@ -47,6 +47,7 @@ async def seed_database(session: AsyncSession, now: datetime) -> None:
     await insert_daily_sales(session)
 
     await apply_corrections(session, stations["IKJ"], corrections)
+    await update_running_balances(session)
 
 
 async def insert_rows(session: AsyncSession, dataset: Dataset) -> None:

@@ -1,10 +1,12 @@
 import json
+from datetime import timedelta
 
 import pytest
 
 from fillgate.accounts.models import AccountEntry, CustomerAccount
 from fillgate.core.clock import get_current_time
 from fillgate.fills.models import Fill
+from fillgate.handovers.models import CashHandover
 from fillgate.locations.models import Location, ReceiptCounter
 from fillgate_dev.paths import SAMPLE_CODES_PATH
 from fillgate_dev.seed.database import DatabaseNotEmptyError, seed_database
@@ -96,3 +98,11 @@ async def test_no_balance_ever_passes_its_limit(factory):
 
         assert min(balances) >= 0
         assert account.kind == "advance" or max(balances) <= account.credit_limit_minor
+
+
+async def test_each_void_follows_its_handover_within_a_day(factory):
+    void_fills = [fill for fill in await factory.list_rows(Fill) if fill.voided_at]
+
+    delays = [fill.voided_at - (await factory.get_row(CashHandover, fill.handover_id)).at for fill in void_fills]
+
+    assert timedelta(0) < min(delays) <= max(delays) < timedelta(days=1)

@@ -81,7 +81,7 @@ async def test_overview_equals_the_export(admin_client, period):
 async def test_statements_charge_each_valid_account_receipt_once(admin_client):
     rows = [row for row in await fetch_export_rows(admin_client, WHOLE_HISTORY) if row["Account"]]
 
-    # Today's statement corrects earlier receipts, so the entries of all periods are netted by receipt.
+    # A statement can correct earlier receipts, so the entries of all periods are netted by receipt.
     charges = [
         (entry["fill"]["receiptNo"], entry["amountMinor"] * (1 if statement["account"]["kind"] == "credit" else -1))
         for period in PERIODS
