@@ -1,5 +1,7 @@
 """The background worker: `arq fillgate.worker.WorkerSettings`. Importing this module reads the environment."""
 
+import asyncio
+import sys
 from dataclasses import replace
 
 from arq import cron, func
@@ -16,8 +18,14 @@ from fillgate.core.settings import Settings
 from fillgate.mail.outbox import SEND_MAIL_JOB
 
 UNLIMITED_RETRIES = -1
+CLOSE_TIMEOUT_SECONDS = 2
 
 settings = Settings.read_environment()
+
+
+def limit_close_time(_main_task: object) -> None:
+    """Exit if closing stalls. arq deletes a Redis key at shutdown, which is retried forever while Redis is down."""
+    asyncio.get_running_loop().call_later(CLOSE_TIMEOUT_SECONDS, sys.exit)
 
 
 async def create_job_context(ctx: JobContext) -> None:
@@ -25,6 +33,8 @@ async def create_job_context(ctx: JobContext) -> None:
     configure_logging(settings.log_level)
     engine = create_engine(settings)
     ctx.update(settings=settings, engine=engine, session_factory=create_session_factory(engine))
+    if main_task := asyncio.current_task():
+        main_task.add_done_callback(limit_close_time)
 
 
 async def close_job_context(ctx: JobContext) -> None:
@@ -48,4 +58,6 @@ class WorkerSettings:
     job_serializer = to_json
     job_deserializer = from_json
     job_timeout = 60
+    # Seconds that a running job has to finish after SIGTERM. The outbox retries a cancelled one.
+    job_completion_wait = 5
     keep_result = 0

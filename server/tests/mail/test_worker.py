@@ -106,6 +106,16 @@ async def test_worker_survives_a_redis_restart(invite_user, start_redis, start_w
     assert (await wait_for_message(mail_server))["To"] == "ada@example.com"
 
 
+async def test_worker_exits_on_sigterm_without_redis(start_redis, start_worker):
+    redis_process = await start_redis()
+    worker_process = await start_worker()
+    await stop_process(redis_process)
+
+    worker_process.terminate()
+
+    assert await asyncio.wait_for(worker_process.wait(), TIMEOUT_SECONDS) == 0
+
+
 async def test_no_secret_reaches_a_log_or_redis(
     admin_client, factory, start_redis, start_worker, mail_server, tmp_path, caplog
 ):
