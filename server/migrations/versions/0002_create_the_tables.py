@@ -156,6 +156,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_audit_log_entity_id_at_id"), "audit_log", ["entity_id", "at", "id"], unique=False)
     op.create_index(op.f("ix_audit_log_location_id_at_id"), "audit_log", ["location_id", "at", "id"], unique=False)
     op.create_index(op.f("ix_audit_log_user_id_at_id"), "audit_log", ["user_id", "at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_log_user_id_entity_at_id"), "audit_log", ["user_id", "entity", "at", "id"], unique=False
+    )
     op.create_table(
         "cash_handovers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -177,6 +180,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("client_key", name=op.f("uq_cash_handovers_client_key")),
     )
     op.create_index(op.f("ix_cash_handovers_at_id"), "cash_handovers", ["at", "id"], unique=False)
+    op.create_index(op.f("ix_cash_handovers_by_user"), "cash_handovers", ["by_user"], unique=False)
     op.create_index(
         op.f("ix_cash_handovers_filler_id_at_id"), "cash_handovers", ["filler_id", "at", "id"], unique=False
     )
@@ -324,6 +328,7 @@ def upgrade() -> None:
             "business_date", "location_id", "arm_id", "filler_id", "payment_type", name=op.f("pk_daily_sales")
         ),
     )
+    op.create_index(op.f("ix_daily_sales_filler_id"), "daily_sales", ["filler_id"], unique=False)
     op.create_table(
         "vehicles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -335,6 +340,7 @@ def upgrade() -> None:
             "reg_number_key", sa.String(), sa.Computed("replace(reg_number, '-', '')", persisted=True), nullable=True
         ),
         sa.Column("owner_name", sa.String(collation="und-x-icu"), nullable=False),
+        sa.Column("owner_name_key", sa.String(), sa.Computed("lower(owner_name)", persisted=True), nullable=True),
         sa.Column("owner_phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
             "type",
@@ -371,12 +377,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_vehicles_account_id"), "vehicles", ["account_id"], unique=False)
     op.create_index(op.f("ix_vehicles_cylinder_test_due_on"), "vehicles", ["cylinder_test_due_on"], unique=False)
     op.create_index(
-        "ix_vehicles_owner_name_trigram",
+        "ix_vehicles_owner_name_key_trigram",
         "vehicles",
-        ["owner_name"],
+        ["owner_name_key"],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"owner_name": "gin_trgm_ops"},
+        postgresql_ops={"owner_name_key": "gin_trgm_ops"},
     )
     op.create_index(
         "ix_vehicles_owner_phone_trigram",
@@ -394,6 +400,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"reg_number_key": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_vehicles_status_location_id"), "vehicles", ["status", "location_id"], unique=False)
     op.create_index(
         op.f("ix_vehicles_status_submitted_at_id"), "vehicles", ["status", "submitted_at", "id"], unique=False
     )
@@ -429,6 +436,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gate_entries")),
         sa.UniqueConstraint("client_key", name=op.f("uq_gate_entries_client_key")),
     )
+    op.create_index(op.f("ix_gate_entries_by_user"), "gate_entries", ["by_user"], unique=False)
     op.create_index(
         op.f("ix_gate_entries_location_id_at_id"), "gate_entries", ["location_id", "at", "id"], unique=False
     )
@@ -553,6 +561,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("voided_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_fills_voided_by"),
+        "fills",
+        ["voided_by"],
+        unique=False,
+        postgresql_where=sa.text("voided_by IS NOT NULL"),
+    )
+    op.create_index(
         "ix_fills_without_handover",
         "fills",
         ["location_id", "by_user"],
@@ -591,6 +606,7 @@ def upgrade() -> None:
         ["account_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_account_entries_created_by"), "account_entries", ["created_by"], unique=False)
     op.create_index(
         "ix_account_entries_manual",
         "account_entries",
@@ -604,10 +620,12 @@ def downgrade() -> None:
     op.drop_index(
         "ix_account_entries_manual", table_name="account_entries", postgresql_where=sa.text("fill_id IS NULL")
     )
+    op.drop_index(op.f("ix_account_entries_created_by"), table_name="account_entries")
     op.drop_index(op.f("ix_account_entries_account_id_created_at_id"), table_name="account_entries")
     op.drop_table("account_entries")
     op.drop_index("uq_fills_gate_entry_id", table_name="fills", postgresql_where=sa.text("voided_at IS NULL"))
     op.drop_index("ix_fills_without_handover", table_name="fills", postgresql_where=sa.text("handover_id IS NULL"))
+    op.drop_index(op.f("ix_fills_voided_by"), table_name="fills", postgresql_where=sa.text("voided_by IS NOT NULL"))
     op.drop_index(op.f("ix_fills_voided_at"), table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
     op.drop_index("ix_fills_voided", table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
     op.drop_index("ix_fills_void_by_handover", table_name="fills", postgresql_where=sa.text("voided_at IS NOT NULL"))
@@ -634,10 +652,12 @@ def downgrade() -> None:
     op.drop_table("vehicle_photos")
     op.drop_index("uq_gate_entries_open", table_name="gate_entries", postgresql_where=sa.text("state = 'open'"))
     op.drop_index(op.f("ix_gate_entries_location_id_at_id"), table_name="gate_entries")
+    op.drop_index(op.f("ix_gate_entries_by_user"), table_name="gate_entries")
     op.drop_table("gate_entries")
     op.drop_index(op.f("ix_vehicles_submitted_by_submitted_at_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_submitted_at_id"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_status_submitted_at_id"), table_name="vehicles")
+    op.drop_index(op.f("ix_vehicles_status_location_id"), table_name="vehicles")
     op.drop_index(
         "ix_vehicles_reg_number_key_trigram",
         table_name="vehicles",
@@ -651,14 +671,15 @@ def downgrade() -> None:
         postgresql_ops={"owner_phone": "gin_trgm_ops"},
     )
     op.drop_index(
-        "ix_vehicles_owner_name_trigram",
+        "ix_vehicles_owner_name_key_trigram",
         table_name="vehicles",
         postgresql_using="gin",
-        postgresql_ops={"owner_name": "gin_trgm_ops"},
+        postgresql_ops={"owner_name_key": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_vehicles_cylinder_test_due_on"), table_name="vehicles")
     op.drop_index(op.f("ix_vehicles_account_id"), table_name="vehicles")
     op.drop_table("vehicles")
+    op.drop_index(op.f("ix_daily_sales_filler_id"), table_name="daily_sales")
     op.drop_table("daily_sales")
     op.drop_index(op.f("ix_qr_tags_batch_id"), table_name="qr_tags")
     op.drop_table("qr_tags")
@@ -677,8 +698,10 @@ def downgrade() -> None:
     op.drop_table("dispensers")
     op.drop_index(op.f("ix_cash_handovers_location_id_at_id"), table_name="cash_handovers")
     op.drop_index(op.f("ix_cash_handovers_filler_id_at_id"), table_name="cash_handovers")
+    op.drop_index(op.f("ix_cash_handovers_by_user"), table_name="cash_handovers")
     op.drop_index(op.f("ix_cash_handovers_at_id"), table_name="cash_handovers")
     op.drop_table("cash_handovers")
+    op.drop_index(op.f("ix_audit_log_user_id_entity_at_id"), table_name="audit_log")
     op.drop_index(op.f("ix_audit_log_user_id_at_id"), table_name="audit_log")
     op.drop_index(op.f("ix_audit_log_location_id_at_id"), table_name="audit_log")
     op.drop_index(op.f("ix_audit_log_entity_id_at_id"), table_name="audit_log")

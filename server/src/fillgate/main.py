@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory fillgate.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -13,7 +14,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from fillgate.accounts.router import router as accounts_router
 from fillgate.auth.router import router as auth_router
-from fillgate.core.database import create_engine, create_session_factory
+from fillgate.core.database import create_engine, create_read_engine, create_session_factory
 from fillgate.core.dispatcher import Dispatcher
 from fillgate.core.error_responses import ERROR_RESPONSES, BodyLimitResponseMiddleware, register_error_handlers
 from fillgate.core.logs import RequestLogMiddleware, configure_logging
@@ -55,15 +56,17 @@ ROUTERS = (
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     """Create the PostgreSQL and Redis pools, which connect on first use, and close them at shutdown."""
     settings: Settings = app.state.settings
-    engine = create_engine(settings)
+    engine, read_engine = create_engine(settings), create_read_engine(settings)
     redis_pool = ConnectionPool.from_url(str(settings.redis_url))
     app.state.session_factory = create_session_factory(engine)
+    app.state.read_session_factory = create_session_factory(read_engine)
     app.state.redis = ArqRedis(redis_pool, job_serializer=to_json, job_deserializer=from_json)
     app.state.dispatcher = Dispatcher(app.state.redis)
     yield
     await app.state.dispatcher.wait_until_idle()
     await redis_pool.aclose()
     await engine.dispose()
+    await read_engine.dispose()
 
 
 def build_api() -> FastAPI:
@@ -92,4 +95,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging(settings.log_level)
     app = build_api()
     app.state.settings = settings
+    # Otherwise each full garbage collection traverses every imported module and pauses all requests.
+    gc.freeze()
     return app

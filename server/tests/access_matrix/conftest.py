@@ -31,7 +31,7 @@ def factory(connection, settings):
 async def client(settings, factory):
     app = create_app(settings)
     async with app.router.lifespan_context(app):
-        app.state.session_factory = factory.session_factory
+        app.state.session_factory = app.state.read_session_factory = factory.session_factory
         async with AsyncClient(transport=ASGITransport(app), base_url="http://fillgate") as client:
             yield client
 

@@ -89,6 +89,6 @@ async def test_stream_reads_every_batch(app):
 
 async def test_suspended_stream_holds_no_connection(app, factory):
     await factory.create_account()
-    pool = app.state.session_factory.kw["bind"].pool
+    pool = app.state.read_session_factory.kw["bind"].pool
 
     assert [pool.checkedout() async for _ in stream_account_names(app)] == [0]

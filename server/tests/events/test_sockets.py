@@ -89,7 +89,7 @@ async def test_location_change_closes_socket(socket, admin_client, factory, fill
 
 
 async def test_sockets_can_outnumber_database_connections(app, server, token, factory, location):
-    socket_count = 3 * app.state.session_factory.kw["bind"].pool.size()
+    socket_count = 3 * app.state.read_session_factory.kw["bind"].pool.size()
     async with AsyncExitStack() as stack:
         sockets = [await stack.enter_async_context(open_subscribed_socket(server, token)) for _ in range(socket_count)]
 

@@ -98,3 +98,13 @@ async def test_search_pages_include_matches_outside_the_window(factory, filler_c
     numbers = await list_receipt_numbers(filler_client, q="abc", limit=2)
 
     assert numbers == [fill.receipt_no for fill in reversed(fills) if fill.vehicle_id == vehicle.id]
+
+
+async def test_widened_window_returns_each_match_once(factory, filler_client, monkeypatch):
+    monkeypatch.setattr(history, "SEARCH_WINDOW_ROW_COUNT", 4)
+    vehicle = await factory.create_vehicle(reg_number="ABC-987")
+    fills = [await factory.create_fill(vehicle=vehicle if index % 4 else None) for index in range(12)]
+
+    numbers = await list_receipt_numbers(filler_client, q="abc", limit=4)
+
+    assert numbers == [fill.receipt_no for fill in reversed(fills) if fill.vehicle_id == vehicle.id]

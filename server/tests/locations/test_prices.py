@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime, timedelta
 
 import pytest
@@ -114,3 +115,34 @@ async def test_history_has_status_of_each_price_latest_first(admin_client, facto
     response = await admin_client.get(f"/locations/{location.id}/prices")
 
     assert [item["status"] for item in response.json()["items"]] == ["cancelled", "scheduled", "current", "superseded"]
+
+
+async def test_concurrent_repeats_schedule_one_price(admin_client, location):
+    effective_from = get_future_time(hours=1).isoformat()
+
+    responses = await asyncio.gather(
+        *(post_price(admin_client, location, effectiveFrom=effective_from) for _ in range(3))
+    )
+
+    assert len({response.json()["id"] for response in responses}) == 1
+    assert await get_current_and_scheduled_amounts(admin_client, location) == (50_000, [52_000])
+
+
+async def test_cancelled_price_can_be_scheduled_again(admin_client, location):
+    effective_from = get_future_time(hours=1).isoformat()
+    price = (await post_price(admin_client, location, effectiveFrom=effective_from)).json()
+    await admin_client.post(f"/prices/{price['id']}/cancel")
+
+    await post_price(admin_client, location, effectiveFrom=effective_from)
+
+    assert await get_current_and_scheduled_amounts(admin_client, location) == (50_000, [52_000])
+
+
+async def test_overridden_price_can_be_scheduled_again(admin_client, location, time_machine):
+    effective_from = get_future_time(hours=1).replace(microsecond=0)
+    for amount in (52_000, 53_000, 52_000):
+        await post_price(admin_client, location, pricePerKgMinor=amount, effectiveFrom=effective_from.isoformat())
+
+    time_machine.move_to(effective_from, tick=False)
+
+    assert await get_current_and_scheduled_amounts(admin_client, location) == (52_000, [])

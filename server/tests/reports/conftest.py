@@ -32,7 +32,7 @@ def create_audit_row(factory, time_machine):
     async def record_audit_row(subject, action="vehicle.submitted", **values):
         defaults = {"user_id": (await factory.get_default_user("admin")).id, "entity_id": uuid4()}
         async with factory.session_factory.begin() as session:
-            record_audit(session, AuditAction(action), subject=subject, **defaults | values)
+            await record_audit(session, AuditAction(action), subject=subject, **defaults | values)
         time_machine.shift(60)
 
     return record_audit_row

@@ -53,7 +53,7 @@ def is_session_expired(created_at: datetime, last_used_at: datetime) -> bool:
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Actor:
     """Return the actor of `token` with their current role and locations."""
-    claims = decode_token(token, settings)
+    claims = decode_token(token, settings.secret_key)
     row = (await session.exec(ACTOR_STATEMENT, params=vars(claims))).first()
     if row is None:
         raise UnauthenticatedError("the token's user does not exist")

@@ -54,7 +54,8 @@ async def create_entry(
         client_key=body.client_key,
     )
     entry.time_zone = time_zone
-    record_audit(
+    await flush_changes(session, {"uq_account_entries_client_key": reuse_error})
+    await record_audit(
         session,
         AuditAction.ACCOUNT_TOPPED_UP if is_topup else AuditAction.ACCOUNT_ADJUSTED,
         user_id=actor.id,
@@ -62,7 +63,6 @@ async def create_entry(
         subject=account.name,
         details=AuditDetails(amount_minor=body.amount_minor, reason=body.note),
     )
-    await flush_changes(session, {"uq_account_entries_client_key": reuse_error})
     return entry, False
 
 

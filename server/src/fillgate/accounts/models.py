@@ -57,7 +57,7 @@ class AccountEntry(Table, table=True):
     balance_after_minor: int = Field(sa_type=BigInteger)
     fill_id: UUID | None = Field(default=None, foreign_key="fills.id")
     note: str | None = None
-    created_by: UUID = Field(foreign_key="users.id")
+    created_by: UUID = Field(foreign_key="users.id", index=True)
     created_at: datetime = Field(default_factory=get_current_time)
     # The zone that dates an entry without a fill. An entry with a fill is dated in `Fill.time_zone`.
     time_zone: str | None = None

@@ -91,8 +91,10 @@ async def create_account(session: AsyncSession, actor: Actor, body: AccountCreat
         credit_limit_minor=body.credit_limit_minor,
     )
     session.add(account)
-    record_audit(session, AuditAction.ACCOUNT_CREATED, user_id=actor.id, entity_id=account.id, subject=account.name)
     await flush_changes(session, {"uq_customer_accounts_client_key": reuse_error})
+    await record_audit(
+        session, AuditAction.ACCOUNT_CREATED, user_id=actor.id, entity_id=account.id, subject=account.name
+    )
     if body.opening_balance_minor != 0:
         opening_entry = AccountEntryCreate(
             client_key=uuid4(),
@@ -110,7 +112,7 @@ async def update_account(session: AsyncSession, actor: Actor, account_id: UUID, 
     new_values = body.model_dump()
     validate_credit_limit(account.kind, new_values.get("credit_limit_minor"))
     if changes := apply_changes(account, new_values):
-        record_audit(
+        await record_audit(
             session,
             AuditAction.ACCOUNT_UPDATED,
             user_id=actor.id,

@@ -66,6 +66,7 @@ class AuditLog(Table, table=True):
         Index(None, "entity_id", "at", "id"),
         Index(None, "entity", "at", "id"),
         Index(None, "user_id", "at", "id"),
+        Index(None, "user_id", "entity", "at", "id"),
         Index(None, "location_id", "at", "id"),
     )
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
+from sqlmodel import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.audit.models import AuditAction, AuditLog
@@ -10,12 +11,14 @@ from fillgate.audit.schemas import AuditDetails, FieldChange
 from fillgate.core.events import publish_event
 from fillgate.core.tables import Table
 
+INSERT_STATEMENT = insert(AuditLog).execution_options(dml_strategy="raw")
+
 
 def serialize_details(details: AuditDetails | None) -> dict[str, object]:
     return details.model_dump(mode="json", exclude_defaults=True) if details else {}
 
 
-def record_audit(
+async def record_audit(
     session: AsyncSession,
     action: AuditAction,
     *,
@@ -25,18 +28,17 @@ def record_audit(
     location_id: UUID | None = None,
     details: AuditDetails | None = None,
 ) -> None:
-    """Add the audit row to the transaction of the change, and publish its event after the commit."""
-    session.add(
-        AuditLog(
-            user_id=user_id,
-            action=action,
-            entity=action.entity,
-            entity_id=entity_id,
-            location_id=location_id,
-            subject=subject,
-            details=serialize_details(details),
-        )
-    )
+    """Insert the audit row in the transaction of the change, and publish its event after the commit."""
+    values = {
+        "user_id": user_id,
+        "action": action,
+        "entity": action.entity,
+        "entity_id": entity_id,
+        "location_id": location_id,
+        "subject": subject,
+        "details": serialize_details(details),
+    }
+    await session.exec(INSERT_STATEMENT, params=values)
     publish_event(session, action.entity, location_id)
 
 

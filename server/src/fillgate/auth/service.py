@@ -89,7 +89,7 @@ async def set_password(session: AsyncSession, actor: Actor, body: PasswordUpdate
     user.password_hash = await hash_new_password(body.new_password, name=user.name, email=user.email)
     await revoke_user_sessions(session, user.id, except_session_id=user_session.id)
     await revoke_codes(session, user.id)
-    record_audit(session, AuditAction.USER_PASSWORD_SET, user_id=user.id, entity_id=user.id, subject=user.name)
+    await record_audit(session, AuditAction.USER_PASSWORD_SET, user_id=user.id, entity_id=user.id, subject=user.name)
 
 
 async def get_actor_session(session: AsyncSession, actor: Actor) -> UserSession:

@@ -56,7 +56,7 @@ async def stream_items(
     """
     query = BatchQuery()
     while True:
-        async with request.app.state.session_factory() as session:
+        async with request.app.state.read_session_factory() as session:
             page = await fetch_batch(session, query)
         for item in page.items:
             yield item

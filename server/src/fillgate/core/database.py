@@ -1,16 +1,19 @@
 """The engine, the request's transaction and row lookups."""
 
 from collections.abc import AsyncIterator, Mapping
-from typing import Annotated, TypeVar
+from functools import cache
+from selectors import EVENT_READ, DefaultSelector
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
 from psycopg.errors import IntegrityError as DriverIntegrityError
-from sqlalchemy import URL, make_url
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import URL, AdaptedConnection, Integer, bindparam, event, literal_column, make_url
+from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from fillgate.core.errors import ApiError, NotFoundError
 from fillgate.core.settings import DatabaseSettings
@@ -20,20 +23,45 @@ TableT = TypeVar("TableT", bound=Table)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
+# With a bound LIMIT, PostgreSQL plans a prepared statement again on every execution.
+SINGLE_ROW_LIMIT = literal_column("1", Integer)
+
 
 def build_driver_url(settings: DatabaseSettings) -> URL:
     return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+def create_engine(settings: DatabaseSettings, *, pool_size: int = 10, **options: object) -> AsyncEngine:
+    engine = create_async_engine(
         build_driver_url(settings),
         hide_parameters=True,
-        pool_size=10,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
         connect_args={"connect_timeout": 3},
+        **options,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Return an engine that sends no BEGIN or COMMIT. Its own pool keeps slow reads from delaying a write.
+
+    At READ COMMITTED each statement has its own snapshot, so a read gains nothing from a transaction.
+    """
+    return create_engine(settings, pool_size=5, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
+
+
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, without the round trip of `pool_pre_ping`.
+
+    The socket of an idle connection becomes readable when the server closes it.
+    """
+    with DefaultSelector() as selector:
+        selector.register(connection.driver_connection, EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError("PostgreSQL closed the idle connection")
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
@@ -42,7 +70,9 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's session. This is the only function that commits a request's changes."""
-    async with request.app.state.session_factory() as session:
+    state = request.app.state
+    session_factory = state.read_session_factory if request.method == "GET" else state.session_factory
+    async with session_factory() as session:
         try:
             yield session
         except ApiError as error:
@@ -50,7 +80,7 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
                 await session.commit()
             raise
         await session.commit()
-        request.app.state.dispatcher.dispatch_commands(session)
+    state.dispatcher.dispatch_commands(session)
 
 
 # With the default scope, the commit would run after the response is sent.
@@ -65,12 +95,18 @@ async def get_row(session: AsyncSession, table: type[TableT], row_id: UUID) -> T
     return row
 
 
+@cache
+def build_lock_statement(table: type[Table]) -> SelectOfScalar[Any]:
+    statement = select(table).where(table.id == bindparam("row_id"))
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
 async def lock_row(session: AsyncSession, table: type[TableT], row_id: UUID) -> TableT:
     """Re-read the row of `table` with `row_id` and hold its lock until commit.
 
     FOR NO KEY UPDATE does not block inserts that reference the row.
     """
-    row = await session.get(table, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    row: TableT | None = (await session.exec(build_lock_statement(table), params={"row_id": row_id})).first()
     if row is None:
         raise NotFoundError(f"{table.__name__} id={row_id} does not exist")
     return row

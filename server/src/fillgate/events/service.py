@@ -67,9 +67,9 @@ async def receive_token(websocket: WebSocket) -> str:
 
 
 async def authenticate_socket(websocket: WebSocket, token: str) -> Actor:
-    """Authenticate in a transaction of its own, so an idle socket holds no database connection."""
+    """Authenticate in a session of its own, so an idle socket holds no database connection."""
     try:
-        async with websocket.app.state.session_factory.begin() as session:
+        async with websocket.app.state.read_session_factory() as session:
             return await authenticate_token(session, websocket.app.state.settings, token)
     except UnauthenticatedError as error:
         raise SocketCloseError(CloseCode.UNAUTHENTICATED) from error

@@ -53,13 +53,13 @@ async def void_fill(session: AsyncSession, actor: Actor, fill_id: UUID, body: Fi
     fill.voided_by = actor.id
     fill.void_reason = body.reason
     await reverse_payment(session, actor, fill)
-    record_fill_audit(session, AuditAction.FILL_VOIDED, fill, user_id=actor.id, reason=body.reason)
+    await record_fill_audit(session, AuditAction.FILL_VOIDED, fill, user_id=actor.id, reason=body.reason)
 
     replacement = None
     if body.replacement is not None:
         replacement = await create_replacement(session, actor, fill, body.replacement)
         fill.replaced_by_fill_id = replacement.id
-        record_fill_audit(session, AuditAction.FILL_REPLACED, replacement, user_id=actor.id, reason=body.reason)
+        await record_fill_audit(session, AuditAction.FILL_REPLACED, replacement, user_id=actor.id, reason=body.reason)
     # Locking the totals before the replacement's receipt counter could deadlock with a new fill.
     await update_daily_sales(session, fill, sign=-1)
 

@@ -14,12 +14,14 @@ from fillgate.access.models import Role
 from fillgate.core.pagination import ItemT, Page, PageQuery, decode_cursor, fetch_page
 from fillgate.core.scan_codes import SEPARATOR_PATTERN
 from fillgate.fills.models import Fill
+from fillgate.fills.receipt_numbers import parse_receipt_no
 from fillgate.fills.schemas import ReceiptFilters, ReceiptListQuery, ReceiptSummary
 
 MIN_UTC_OFFSET = timedelta(hours=-12)
 MAX_UTC_OFFSET = timedelta(hours=14)
 SEARCH_TERM_PATTERN = re.compile("[0-9A-Z]+")
 SEARCH_WINDOW_ROW_COUNT = 2000
+MIN_COMMON_MATCH_COUNT = 3
 
 
 async def list_receipts(session: AsyncSession, actor: Actor, query: ReceiptListQuery) -> Page[ReceiptSummary]:
@@ -64,6 +66,7 @@ async def search_fills(
 
     A common term is cheapest to find by reading fills in order, and a rare one through a search index. The
     planner cannot tell them apart, so a bounded window is read first, and the index only if it yields no full page.
+    A complete receipt number returns only that receipt.
     """
 
     async def fetch_fills(page_condition: ColumnElement[bool]) -> Page[ItemT]:
@@ -81,15 +84,24 @@ async def search_fills(
     if query.cursor is not None:
         # The subqueries have their own LIMIT, so they must also start at the cursor.
         condition &= tuple_(col(Fill.at), col(Fill.id)) < tuple_(*map(literal, decode_cursor(query.cursor, datetime)))
-    page = await fetch_fills(build_window_search(condition, term))
+    if receipt_no := parse_receipt_no(term):
+        page = await fetch_fills(condition & (col(Fill.receipt_no) == receipt_no))
+        if page.items:
+            return page
+
+    page = await fetch_fills(build_window_search(condition, term, row_count=SEARCH_WINDOW_ROW_COUNT))
+    if page.next_cursor is None and len(page.items) >= MIN_COMMON_MATCH_COUNT:
+        # Twice the rows that hold one page at the frequency just observed.
+        row_count = 2 * SEARCH_WINDOW_ROW_COUNT * query.limit // len(page.items)
+        page = await fetch_fills(build_window_search(condition, term, row_count=row_count))
     if page.next_cursor is not None:
         return page
     return await fetch_fills(build_index_search(condition, term, row_count=query.limit + 1))
 
 
-def build_window_search(condition: ColumnElement[bool], term: str) -> ColumnElement[bool]:
-    """Match `term` among the newest `SEARCH_WINDOW_ROW_COUNT` fills that meet `condition`."""
-    window = select(Fill.at).where(condition).order_by(col(Fill.at).desc()).limit(SEARCH_WINDOW_ROW_COUNT).subquery()
+def build_window_search(condition: ColumnElement[bool], term: str, *, row_count: int) -> ColumnElement[bool]:
+    """Match `term` among the newest `row_count` fills that meet `condition`."""
+    window = select(Fill.at).where(condition).order_by(col(Fill.at).desc()).limit(row_count).subquery()
     start_time = select(func.min(window.c.at)).scalar_subquery()
     # Unlike LIKE, strpos cannot use the trigram index.
     return and_(condition, col(Fill.at) >= start_time, func.strpos(Fill.search_key, term) > 0)

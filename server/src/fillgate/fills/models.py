@@ -32,6 +32,7 @@ class Fill(Table, table=True):
         Index(None, "handover_id", postgresql_where=text("handover_id IS NOT NULL")),
         Index("ix_fills_void_by_handover", "handover_id", postgresql_where=text("voided_at IS NOT NULL")),
         Index(None, "voided_at", postgresql_where=text("voided_at IS NOT NULL")),
+        Index(None, "voided_by", postgresql_where=text("voided_by IS NOT NULL")),
         Index(
             "ix_fills_search_key_trigram",
             "search_key",
@@ -95,7 +96,7 @@ class DailySales(SQLModel, table=True):
     business_date: date = Field(primary_key=True)
     location_id: UUID = Field(foreign_key="locations.id", primary_key=True)
     arm_id: UUID = Field(foreign_key="arms.id", primary_key=True)
-    filler_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    filler_id: UUID = Field(foreign_key="users.id", primary_key=True, index=True)
     payment_type: PaymentType = Field(sa_type=build_enum_type(PaymentType), primary_key=True)
     fill_count: int
     quantity_kg: Decimal = Field(sa_type=Numeric(15, 3))

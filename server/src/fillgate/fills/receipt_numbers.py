@@ -1,3 +1,4 @@
+import re
 from datetime import date
 
 from sqlalchemy.dialects.postgresql import insert
@@ -6,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.locations.models import Location, ReceiptCounter
 
+UNSEPARATED_RECEIPT_NO_PATTERN = re.compile("([0-9A-Z]{1,8})([0-9]{8})([0-9]{4})")
 INCREMENT_STATEMENT = (
     insert(ReceiptCounter)
     .on_conflict_do_update(constraint="pk_receipt_counters", set_={"last_sequence": ReceiptCounter.last_sequence + 1})
@@ -23,3 +25,9 @@ async def allocate_receipt_no(session: AsyncSession, location: Location, busines
 
 def format_receipt_no(location: Location, business_date: date, sequence: int) -> str:
     return f"{location.code}-{business_date:%Y%m%d}-{sequence:04}"
+
+
+def parse_receipt_no(characters: str) -> str | None:
+    """Return the receipt number that consists of `characters` and hyphens, if they have that form."""
+    match = UNSEPARATED_RECEIPT_NO_PATTERN.fullmatch(characters)
+    return "-".join(match.groups()) if match else None

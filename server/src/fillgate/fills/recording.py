@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.accounts.ledger import append_entry
@@ -9,7 +11,6 @@ from fillgate.accounts.models import AccountEntryKind, CustomerAccount
 from fillgate.audit.models import AuditAction
 from fillgate.audit.schemas import AuditDetails
 from fillgate.audit.service import record_audit
-from fillgate.core.database import flush_changes
 from fillgate.core.errors import ClientKeyReusedError
 from fillgate.core.events import Entity, publish_event
 from fillgate.fills.daily_sales import update_daily_sales
@@ -17,6 +18,13 @@ from fillgate.fills.models import Fill
 from fillgate.fills.payments import calculate_balance_change
 from fillgate.fills.receipt_numbers import allocate_receipt_no
 from fillgate.locations.models import Location
+
+INSERT_STATEMENT = (
+    insert(Fill)
+    .on_conflict_do_nothing(constraint="uq_fills_client_key")
+    .returning(col(Fill.id))
+    .execution_options(dml_strategy="raw")
+)
 
 
 async def record_fill(
@@ -28,9 +36,8 @@ async def record_fill(
         fill.account_id = account.id
         fill.account_name = account.name
         fill.balance_after_minor = account.balance_minor + calculate_balance_change(fill)
-    session.add(fill)
-    key_error = ClientKeyReusedError(f"clientKey={fill.client_key} belongs to a fill of another gate entry")
-    await flush_changes(session, {"uq_fills_client_key": key_error})
+    if (await session.exec(INSERT_STATEMENT, params=fill.model_dump(exclude={"search_key"}))).first() is None:
+        raise ClientKeyReusedError(f"clientKey={fill.client_key} belongs to a fill of another gate entry")
     if account is not None:
         append_entry(
             session,
@@ -43,10 +50,10 @@ async def record_fill(
     await update_daily_sales(session, fill)
 
 
-def record_fill_audit(
+async def record_fill_audit(
     session: AsyncSession, action: AuditAction, fill: Fill, *, user_id: UUID, reason: str | None = None
 ) -> None:
-    record_audit(
+    await record_audit(
         session,
         action,
         user_id=user_id,

@@ -83,9 +83,9 @@ async def create_fill(session: AsyncSession, settings: Settings, actor: Actor, b
             raise
         return replayed_fill, True
 
-    await record_fill(session, fill, context.location, account, user_id=actor.id)
     context.gate_entry.state = GateEntryState.FILLED
-    record_fill_audit(session, AuditAction.FILL_CREATED, fill, user_id=actor.id)
+    await record_fill(session, fill, context.location, account, user_id=actor.id)
+    await record_fill_audit(session, AuditAction.FILL_CREATED, fill, user_id=actor.id)
     return fill, False
 
 

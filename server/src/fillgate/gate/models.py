@@ -36,7 +36,7 @@ class GateEntry(Table, table=True):
     location_id: UUID = Field(foreign_key="locations.id")
     decision: GateDecision = Field(sa_type=build_enum_type(GateDecision))
     reason: str | None = None
-    by_user: UUID = Field(foreign_key="users.id")
+    by_user: UUID = Field(foreign_key="users.id", index=True)
     at: datetime = Field(default_factory=get_current_time)
     # Null for a rejected decision. A stored `open` counts as expired after GATE_ENTRY_LIFETIME.
     state: GateEntryState | None = Field(default=None, sa_type=build_enum_type(GateEntryState))

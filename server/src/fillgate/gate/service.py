@@ -73,7 +73,7 @@ async def create_gate_entry(
         if replay := await find_replay(session, actor, body):
             return replay, True
         raise AlreadyInsideError(f"vehicle_id={vehicle.id} was admitted by a concurrent request")
-    record_audit(
+    await record_audit(
         session,
         AuditAction.GATE_ENTRY_ALLOWED if is_allowed else AuditAction.GATE_ENTRY_REJECTED,
         user_id=actor.id,
@@ -124,7 +124,7 @@ async def close_gate_entry(session: AsyncSession, actor: Actor, gate_entry_id: U
         raise GateEntryNotOpenError(f"gate_entry_id={entry.id} has state={state}")
     entry.state = GateEntryState.EXPIRED
     summary = build_summary(*(await session.exec(SUMMARY_STATEMENT.where(GateEntry.id == entry.id))).one())
-    record_audit(
+    await record_audit(
         session,
         AuditAction.GATE_ENTRY_CLOSED,
         user_id=actor.id,

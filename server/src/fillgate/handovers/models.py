@@ -26,5 +26,5 @@ class CashHandover(Table, table=True):
     cash_counted_minor: int = Field(sa_type=BigInteger)
     slips_minor: int = Field(sa_type=BigInteger)
     note: str | None = None
-    by_user: UUID = Field(foreign_key="users.id")
+    by_user: UUID = Field(foreign_key="users.id", index=True)
     at: datetime = Field(default_factory=get_current_time)

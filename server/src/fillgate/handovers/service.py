@@ -45,7 +45,7 @@ async def create_handover(session: AsyncSession, actor: Actor, body: CashHandove
         message = f"note is required for a difference of {received_minor - body.expected_minor} minor units"
         raise ValidationFailedError(message, field_errors={"note": message})
 
-    record_audit(
+    await record_audit(
         session,
         AuditAction.CASH_HANDOVER_CREATED,
         user_id=actor.id,

@@ -15,7 +15,7 @@ async def record_location_change(
 ) -> None:
     """Audit a change to a location or to one of its prices, dispensers or arms."""
     location = await get_row(session, Location, location_id)
-    record_audit(
+    await record_audit(
         session,
         action,
         user_id=actor.id,

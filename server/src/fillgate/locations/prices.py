@@ -14,7 +14,7 @@ from fillgate.access.models import User
 from fillgate.audit.models import AuditAction
 from fillgate.audit.schemas import AuditDetails
 from fillgate.core.clock import get_current_time
-from fillgate.core.database import get_row, lock_row
+from fillgate.core.database import SINGLE_ROW_LIMIT, get_row, lock_row
 from fillgate.core.errors import ValidationFailedError
 from fillgate.core.pagination import Page, PageQuery, fetch_page
 from fillgate.locations.changes import record_location_change
@@ -34,7 +34,7 @@ def select_price_per_kg(
         select(Price.price_per_kg_minor)
         .where(Price.location_id == location_id, col(Price.effective_from) <= at, col(Price.cancelled_at).is_(None))
         .order_by(col(Price.effective_from).desc(), col(Price.id).desc())
-        .limit(1)
+        .limit(SINGLE_ROW_LIMIT)
     )
 
 
@@ -105,10 +105,22 @@ def resolve_effective_from(requested_time: datetime | None) -> datetime:
     return max(requested_time, now)
 
 
+async def find_duplicate_price(session: AsyncSession, price: Price) -> Price | None:
+    """Return the stored price that takes effect at the time of `price`, if it has the same amount."""
+    effective_id = select_price_per_kg(price.location_id, price.effective_from).with_only_columns(col(Price.id))
+    statement = select(Price).where(
+        Price.id == effective_id.correlate(None).scalar_subquery(),
+        Price.effective_from == price.effective_from,
+        Price.price_per_kg_minor == price.price_per_kg_minor,
+    )
+    return (await session.exec(statement)).first()
+
+
 async def create_price(
     session: AsyncSession, actor: Actor, location_id: UUID, body: PriceCreate, currency: str
 ) -> PriceDetail:
-    location = await get_row(session, Location, location_id)
+    """Add a price. A repeated request returns the price that it scheduled; the location's lock serialises retries."""
+    location = await lock_row(session, Location, location_id)
     price = Price(
         location_id=location.id,
         price_per_kg_minor=body.price_per_kg_minor,
@@ -116,6 +128,8 @@ async def create_price(
         effective_from=resolve_effective_from(body.effective_from),
         created_by=actor.id,
     )
+    if duplicate := await find_duplicate_price(session, price):
+        return await fetch_price_detail(session, duplicate)
     session.add(price)
     details = AuditDetails(amount_minor=price.price_per_kg_minor, effective_from=price.effective_from)
     await record_location_change(session, actor, location.id, AuditAction.PRICE_CREATED, details)

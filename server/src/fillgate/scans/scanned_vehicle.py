@@ -2,22 +2,21 @@
 
 from datetime import datetime
 
-from sqlalchemy import Integer, literal_column
 from sqlmodel import col, select
 
 from fillgate.core.clock import get_business_date
+from fillgate.core.database import SINGLE_ROW_LIMIT
 from fillgate.fills.models import Fill
 from fillgate.scans.schemas import ScannedVehicle
 from fillgate.vehicles.cylinder_test import get_cylinder_test_status
 from fillgate.vehicles.models import Vehicle
 
 # The newest non-void fill of the enclosing statement's vehicle.
-# With a bound LIMIT, PostgreSQL would plan the enclosing statement again on every execution.
 LAST_FILL = (
     select(Fill.id, Fill.at, Fill.by_user)
     .where(Fill.vehicle_id == Vehicle.id, col(Fill.voided_at).is_(None))
     .order_by(col(Fill.at).desc(), col(Fill.id).desc())
-    .limit(literal_column("1", Integer))
+    .limit(SINGLE_ROW_LIMIT)
     .lateral("last_fill")
 )
 

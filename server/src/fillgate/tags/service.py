@@ -64,7 +64,7 @@ async def create_tag_batch(session: AsyncSession, actor: Actor, body: TagBatchCr
     missing_count = batch.tag_count
     while missing_count:
         missing_count -= await insert_tags(session, [QrTag(batch_id=batch.id) for _ in range(missing_count)])
-    record_audit(
+    await record_audit(
         session, AuditAction.TAG_BATCH_CREATED, user_id=actor.id, entity_id=batch.id, subject=str(batch.tag_count)
     )
     return await get_tag_batch(session, batch.id)

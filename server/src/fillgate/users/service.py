@@ -64,7 +64,7 @@ async def update_user(session: AsyncSession, actor: Actor, user_id: UUID, body: 
         await revoke_sessions_and_codes(session, user)
         await queue_mail(session, user.id, MailKind.INVITATION)
     if changes:
-        record_user_audit(session, AuditAction.USER_UPDATED, actor.id, user, changes)
+        await record_user_audit(session, AuditAction.USER_UPDATED, actor.id, user, changes)
     return await get_user_detail(session, user.id)
 
 
@@ -74,7 +74,7 @@ async def delete_user(session: AsyncSession, actor: Actor, user_id: UUID) -> Non
         raise UserHasSignedInError(f"user_id={user.id} has signed in or authored an audit row and can only be disabled")
     values = await get_audited_values(session, user)
     changes = [FieldChange(field=field, old_value=value, new_value=None) for field, value in values.items()]
-    record_user_audit(session, AuditAction.USER_DELETED, actor.id, user, changes)
+    await record_user_audit(session, AuditAction.USER_DELETED, actor.id, user, changes)
     await session.delete(user)
 
 
@@ -83,14 +83,14 @@ async def disable_user(session: AsyncSession, actor: Actor, user_id: UUID) -> Us
     await refuse_self_lockout(session, actor, user)
     if changes := apply_changes(user, {"status": UserStatus.DISABLED}):
         await revoke_sessions_and_codes(session, user)
-        record_user_audit(session, AuditAction.USER_DISABLED, actor.id, user, changes)
+        await record_user_audit(session, AuditAction.USER_DISABLED, actor.id, user, changes)
     return await get_user_detail(session, user.id)
 
 
 async def enable_user(session: AsyncSession, actor: Actor, user_id: UUID) -> UserDetail:
     user = await lock_managed_user(session, actor, user_id)
     if changes := apply_changes(user, {"status": UserStatus.ACTIVE}):
-        record_user_audit(session, AuditAction.USER_ENABLED, actor.id, user, changes)
+        await record_user_audit(session, AuditAction.USER_ENABLED, actor.id, user, changes)
     return await get_user_detail(session, user.id)
 
 
@@ -99,14 +99,14 @@ async def resend_invitation(session: AsyncSession, actor: Actor, user_id: UUID) 
     if user.status is UserStatus.DISABLED:
         raise UserNotActiveError(f"user_id={user.id} is disabled and cannot be invited")
     await queue_mail(session, user.id, MailKind.INVITATION)
-    record_user_audit(session, AuditAction.USER_INVITED, actor.id, user)
+    await record_user_audit(session, AuditAction.USER_INVITED, actor.id, user)
     return await get_user_detail(session, user.id)
 
 
 async def sign_out_everywhere(session: AsyncSession, actor: Actor, user_id: UUID) -> None:
     user = await lock_managed_user(session, actor, user_id)
     await revoke_sessions_and_codes(session, user)
-    record_user_audit(session, AuditAction.USER_SESSIONS_REVOKED, actor.id, user)
+    await record_user_audit(session, AuditAction.USER_SESSIONS_REVOKED, actor.id, user)
 
 
 async def lock_managed_user(session: AsyncSession, actor: Actor, user_id: UUID) -> User:
@@ -151,11 +151,11 @@ async def get_audited_values(session: AsyncSession, user: User) -> dict[str, Aud
 async def record_creation(session: AsyncSession, actor_id: UUID, user: User) -> None:
     values = await get_audited_values(session, user)
     changes = [FieldChange(field=field, old_value=None, new_value=value) for field, value in values.items()]
-    record_user_audit(session, AuditAction.USER_CREATED, actor_id, user, changes)
+    await record_user_audit(session, AuditAction.USER_CREATED, actor_id, user, changes)
 
 
-def record_user_audit(
+async def record_user_audit(
     session: AsyncSession, action: AuditAction, actor_id: UUID, user: User, changes: Sequence[FieldChange] = ()
 ) -> None:
     details = AuditDetails(changes=changes)
-    record_audit(session, action, user_id=actor_id, entity_id=user.id, subject=user.name, details=details)
+    await record_audit(session, action, user_id=actor_id, entity_id=user.id, subject=user.name, details=details)

@@ -32,7 +32,7 @@ async def save_vehicle(
     message = f"regNumber={vehicle.reg_number} belongs to another vehicle"
     error = DuplicateRegNumberError(message, field_errors={"regNumber": message})
     await flush_changes(session, {"uq_vehicles_reg_number_key": error})
-    record_audit(
+    await record_audit(
         session,
         action,
         user_id=actor.id,

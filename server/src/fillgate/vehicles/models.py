@@ -30,9 +30,10 @@ class Vehicle(Table, table=True):
     __table_args__ = (
         Index(None, "submitted_at", "id"),
         Index(None, "status", "submitted_at", "id"),
+        Index(None, "status", "location_id"),
         Index(None, "submitted_by", "submitted_at", "id"),
         build_trigram_index("vehicles", "reg_number_key"),
-        build_trigram_index("vehicles", "owner_name"),
+        build_trigram_index("vehicles", "owner_name_key"),
         build_trigram_index("vehicles", "owner_phone"),
     )
 
@@ -46,6 +47,10 @@ class Vehicle(Table, table=True):
         sa_column=Column(String, Computed("replace(reg_number, '-', '')", persisted=True), unique=True),
     )
     owner_name: str = Field(sa_type=NAME_TYPE)
+    # Search reads this column, because ILIKE would convert the case of every row.
+    owner_name_key: str | None = Field(
+        default=None, sa_column=Column(String, Computed("lower(owner_name)", persisted=True))
+    )
     owner_phone: str
     type: VehicleType = Field(sa_type=build_enum_type(VehicleType))
     make_model: str

@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, exists, false, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -27,14 +29,21 @@ from fillgate.vehicles.schemas import (
     VehicleSummary,
 )
 
+TRIGRAM_LENGTH = 3
+
+
+def build_substring_filter(column: Mapped[Any], term: str) -> ColumnElement[bool]:
+    # A prepared LIKE would read the whole trigram index for a term that contains no trigram.
+    return func.strpos(column, term) > 0 if len(term) < TRIGRAM_LENGTH else column.contains(term, autoescape=True)
+
 
 def build_text_filter(text: str) -> ColumnElement[bool]:
-    conditions = [col(Vehicle.owner_name).icontains(text, autoescape=True)]
+    conditions = [build_substring_filter(col(Vehicle.owner_name_key), text.lower())]
     if reg_number_key := build_reg_number_key(text):
-        conditions.append(col(Vehicle.reg_number_key).contains(reg_number_key, autoescape=True))
+        conditions.append(build_substring_filter(col(Vehicle.reg_number_key), reg_number_key))
     phone_digits = normalize_phone(text).removeprefix("+")
     if phone_digits.isdigit():
-        conditions.append(col(Vehicle.owner_phone).contains(phone_digits))
+        conditions.append(build_substring_filter(col(Vehicle.owner_phone), phone_digits))
     return or_(*conditions)
 
 
