@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
-import { type ReactNode, useState } from 'react'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import { Button, Dialog, Portal } from 'react-native-paper'
 
@@ -7,10 +7,27 @@ import type { DatePickerProps } from '@/device/Device'
 import { t } from '@/lang/i18n'
 import { radius, spacing } from '@/theme/layout'
 
-/** Android presents its own dialog. */
-const AndroidDatePicker = ({ onConfirm, onCancel, ...pickerProps }: DatePickerProps): ReactNode => (
-  <DateTimePicker {...pickerProps} is24Hour onValueChange={(_event, date) => onConfirm(date)} onDismiss={onCancel} />
-)
+/** Android presents its own dialog. It is opened once, because opening it again resets the user's selection. */
+const AndroidDatePicker = ({ onConfirm, onCancel, ...pickerProps }: DatePickerProps): ReactNode => {
+  const { mode } = pickerProps
+  const handleConfirm = useEffectEvent(onConfirm)
+  const handleCancel = useEffectEvent(onCancel)
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      is24Hour: true,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleCancel(),
+    }),
+  )
+
+  useEffect(() => {
+    openDialog()
+    return () => void DateTimePickerAndroid.dismiss(mode)
+  }, [mode])
+
+  return null
+}
 
 /** iOS renders an inline control, so the dialog and its buttons are supplied here. */
 const IosDatePicker = ({ value, onConfirm, onCancel, ...pickerProps }: DatePickerProps): ReactNode => {

@@ -26,7 +26,8 @@ export const nativeDevice: Device = {
     // With a shared tag, the screen that loses focus would release the lock of the one that gains it.
     const tag = generateClientKey()
     void activateKeepAwakeAsync(tag)
-    return () => void deactivateKeepAwake(tag)
+    // Android rejects the release once the activity is destroyed, when the lock has already ended.
+    return () => void deactivateKeepAwake(tag).catch(() => undefined)
   },
   openSettings: () => Linking.openSettings(),
   dialPhone: async (phoneNumber) => {

@@ -6,7 +6,20 @@ import { captureRef } from 'react-native-view-shot'
 
 import type { Sharing } from '@/device/Device'
 
-const A4_POINTS = { width: 595, height: 842 }
+const MARGIN_POINTS = 28
+
+const A4_PAGE_OPTIONS = {
+  width: 595,
+  height: 842,
+  // For iOS, whose default is zero. Android takes its margins from the document's `@page` rule.
+  margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
+  // For Android, whose default is the system font scale, at which a label's text overflows.
+  textZoom: 100,
+}
+
+/** iOS rejects with this code when the user closes the print dialog. */
+const isPrintCancellation = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE'
 
 const getShareDirectory = (): Directory => new Directory(Paths.cache, 'exports')
 
@@ -31,14 +44,22 @@ export const sharing: Sharing = {
     await shareTemporaryFile(await captureRef(view, { format: 'png' }), fileName, 'image/png')
   },
   sharePdf: async (html, fileName) => {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS })
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE_OPTIONS })
     await shareTemporaryFile(uri, fileName, 'application/pdf')
   },
   shareDownload: async ({ url, headers, fileName }) => {
     const file = await File.downloadFileAsync(url, prepareShareFile(fileName), { headers, idempotent: true })
     await shareAsync(file.uri, { mimeType: file.type })
   },
-  printHtml: (html) => printAsync({ html, ...A4_POINTS }),
+  printHtml: async (html) => {
+    try {
+      await printAsync({ html, ...A4_PAGE_OPTIONS })
+    } catch (error) {
+      if (!isPrintCancellation(error)) {
+        throw error
+      }
+    }
+  },
   deleteSharedFiles: () => {
     const directory = getShareDirectory()
     if (directory.exists) {
