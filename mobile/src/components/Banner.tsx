@@ -23,15 +23,27 @@ interface BannerProps {
   action?: { label: string; onPress: () => void }
   /** Whether screen readers speak the text when it appears. Errors do by default. */
   isAnnounced?: boolean
+  /** For a banner directly under the header. */
+  isFullWidth?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-const Banner = ({ tone, text, icon, action, isAnnounced = tone === 'error', style }: BannerProps): ReactNode => {
+const Banner = ({
+  tone,
+  text,
+  icon,
+  action,
+  isAnnounced = tone === 'error',
+  isFullWidth,
+  style,
+}: BannerProps): ReactNode => {
   const colors = useColors()
   useAnnouncement(isAnnounced ? text : undefined)
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }, style]}>
+    <View
+      style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }, isFullWidth && styles.fullWidth, style]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} size={20} />
       <Text
         role={isAnnounced ? 'alert' : undefined}
@@ -61,6 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },
+  fullWidth: { paddingHorizontal: spacing.lg, borderRadius: 0 },
   text: { flex: 1, paddingVertical: 10 },
   action: { minWidth: size.touchTarget, minHeight: size.touchTarget, justifyContent: 'center' },
 })

@@ -1,6 +1,5 @@
 import { isToday } from 'date-fns'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { t } from '@/lang/i18n'
 import { isConnectionError } from '@/services/ApiError'
@@ -28,13 +27,9 @@ const OfflineBanner = ({ query: { dataUpdatedAt, error, refetch } }: OfflineBann
       text={t(isOffline ? 'common.offlineSince' : 'common.notUpdatedSince', { time })}
       action={{ label: t('common.retry'), onPress: refetch }}
       isAnnounced
-      style={styles.banner}
+      isFullWidth
     />
   )
 }
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0, paddingHorizontal: 16 },
-})
 
 export default OfflineBanner

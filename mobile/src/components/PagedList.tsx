@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
 import { type ReactNode, useEffect, useMemo, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { useBottomInset } from '@/hooks/useBottomInset'
 import type { Page, PagedQuery } from '@/hooks/usePagedQuery'
@@ -102,6 +102,8 @@ const PagedList = <Item extends { id: string }>({
         refreshControl={refreshControl}
         // A hidden list can measure its rows as zero, and would then load every page.
         onEndReached={isFocused ? loadNextPage : undefined}
+        // The keyboard covers the end of the list.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         // The default would keep a row that arrives at the top out of view.
         maintainVisibleContentPosition={{ disabled: true }}

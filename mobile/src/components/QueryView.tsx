@@ -1,10 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
-import ErrorView from './ErrorView'
 import OfflineBanner from './OfflineBanner'
-import ScrollContent from './ScrollContent'
-import Skeleton from './Skeleton'
+import QueryPlaceholder from './QueryPlaceholder'
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>
@@ -15,9 +13,7 @@ interface QueryViewProps<Data> {
 /** A screen body with the loading, error and offline states of `query`. */
 const QueryView = <Data,>({ query, errorTitle, children }: QueryViewProps<Data>): ReactNode =>
   query.data === undefined ? (
-    <ScrollContent>
-      {query.isError ? <ErrorView title={errorTitle} error={query.error} onRetry={query.refetch} /> : <Skeleton />}
-    </ScrollContent>
+    <QueryPlaceholder query={query} errorTitle={errorTitle} />
   ) : (
     <>
       <OfflineBanner query={query} />

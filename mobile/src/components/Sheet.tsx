@@ -18,6 +18,13 @@ import Text from './Text'
 /** True inside a sheet, where a text input must report its focus to the sheet. */
 export const IsInSheetContext = createContext(false)
 
+/** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
+const Container = ({ children }: PropsWithChildren): ReactNode => (
+  <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+    {children}
+  </View>
+)
+
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
   <BottomSheetBackdrop
     {...props}
@@ -71,6 +78,7 @@ const Sheet = ({ title, subtitle, onClose, children }: SheetProps): ReactNode =>
       accessibilityLabel={null}
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -102,6 +110,7 @@ const Sheet = ({ title, subtitle, onClose, children }: SheetProps): ReactNode =>
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: 10, borderRadius: radius.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

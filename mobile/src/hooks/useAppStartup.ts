@@ -23,12 +23,15 @@ export const useAppStartup = (device: Device): boolean => {
       restoreSession(device),
       restoreDrafts(),
     ]
-    void Promise.all(tasks.map((task) => task.catch(device.crashReporter.reportError))).then(() => {
-      setIsReady(true)
-      SplashScreen.hide()
-    })
+    void Promise.all(tasks.map((task) => task.catch(device.crashReporter.reportError))).then(() => setIsReady(true))
     return unsubscribe
   }, [device])
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide()
+    }
+  }, [isReady])
 
   return isReady
 }

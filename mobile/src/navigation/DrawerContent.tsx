@@ -52,7 +52,9 @@ const DrawerContent = ({ state, navigation, destinations }: DrawerContentProps):
   }
 
   return (
-    <View aria-hidden={isClosed} style={[layout.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View aria-hidden={isClosed} style={[layout.fill, { paddingBottom: insets.bottom }]}>
+      {/* The status bar's text is light in both themes. */}
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[layout.row, styles.brand]}>
           <Logo />

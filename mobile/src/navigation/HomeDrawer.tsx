@@ -32,7 +32,7 @@ const HomeDrawer = ({ destinations }: HomeDrawerProps): ReactNode => (
 )
 
 const styles = StyleSheet.create({
-  drawer: { width: 280, borderTopRightRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+  drawer: { width: 280, overflow: 'hidden', borderTopRightRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
 })
 
 export default HomeDrawer

@@ -39,6 +39,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  unconfirmed: {
+    notice: 'This may already be saved. Trying again never saves it twice.',
+    leaveTitle: 'Leave without checking?',
+    leave: 'Leave',
+    stay: 'Stay and try again',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Fillgate could not show this screen. Your receipts and drafts are safe.',
