@@ -5,6 +5,7 @@ import type { Photos } from '@/device/Device'
 import carBlue from '../sample-vehicles/car-blue.jpg'
 import carRed from '../sample-vehicles/car-red.jpg'
 import carSilver from '../sample-vehicles/car-silver.jpg'
+import { scanner } from './scanner'
 
 const SAMPLE_PHOTOS = [carSilver, carBlue, carRed]
 let pickCount = 0
@@ -15,11 +16,14 @@ const getPhotoUri = (fileName: string): string => localStorage.getItem(getStorag
 
 /** Both the camera and the library yield the next sample picture. */
 export const photos: Photos = {
-  pickPhoto: () => {
+  pickPhoto: async (source) => {
+    if (source === 'camera' && (await scanner.getPermission()) !== 'granted') {
+      return { status: 'denied' }
+    }
     const fileName = `${crypto.randomUUID()}.jpg`
     const sample = SAMPLE_PHOTOS[pickCount++ % SAMPLE_PHOTOS.length] ?? carSilver
     localStorage.setItem(getStorageKey(fileName), Asset.fromModule(sample).uri)
-    return Promise.resolve({ status: 'picked', fileName })
+    return { status: 'picked', fileName }
   },
   recoverPendingPhoto: () => Promise.resolve(null),
   getPhotoUri,
