@@ -1,4 +1,7 @@
-import { test as baseTest, expect } from '@playwright/test'
+import { setTimeout } from 'node:timers/promises'
+
+import { test as baseTest, expect, type TestInfo } from '@playwright/test'
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 
 import { createPasswordSession } from './apiSessions'
 import { AppDriver } from './AppDriver'
@@ -12,6 +15,15 @@ interface Fixtures {
   station: Station
 }
 
+/** Receipt numbers and daily totals restart at midnight in Lagos (UTC+1), so no test may span it. */
+const waitUntilPastMidnight = async (testInfo: TestInfo): Promise<void> => {
+  const remainingMs = millisecondsInDay - ((Date.now() + millisecondsInHour) % millisecondsInDay)
+  if (remainingMs < testInfo.timeout) {
+    testInfo.setTimeout(testInfo.timeout + remainingMs)
+    await setTimeout(remainingMs)
+  }
+}
+
 export const test = baseTest.extend<Fixtures>({
   apiUrl: [getApiUrl(SEEDED_BACKEND), { option: true }],
 
@@ -23,7 +35,8 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([])
   },
 
-  station: async ({ apiUrl }, provide) => {
+  station: async ({ apiUrl }, provide, testInfo) => {
+    await waitUntilPastMidnight(testInfo)
     await provide(await Station.create(apiUrl, await createPasswordSession(apiUrl, logins.emails.admin)))
   },
 })
