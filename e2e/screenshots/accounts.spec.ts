@@ -1,5 +1,6 @@
+import { recordTopup } from '../support/accountSteps'
+import { openAccount, openAddForm } from '../support/adminSteps'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAccount, openAddForm, recordTopup } from '../support/setupScreens'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
 
@@ -75,6 +76,25 @@ test('overpaid account without activity or vehicles', async ({ app, captureScree
   await app.selectOption('Vehicles')
   await expect(app.getText('No vehicles linked')).toBeVisible()
   await captureScreen('accounts/vehicles-empty')
+})
+
+test('entries with notes', async ({ app, captureScreen }) => {
+  const fill = { id: 'fill', regNumber: 'WMW-8888-WMW', receiptNo: 'IKJ-20270106-0013', quantityKg: '105.000' }
+  const entries = [
+    { kind: 'topup', amountMinor: -9_999_999_999, note: 'Transfer 0042 from Harbour Haulage for December and January' },
+    { kind: 'adjustment', amountMinor: -5_250_000, note: 'Wrong quantity', fill },
+    { kind: 'fill', amountMinor: 5_250_000, isFillVoid: true, fill },
+  ]
+  const items = entries.map((entry) => ({
+    ...entry,
+    id: entry.kind,
+    balanceAfterMinor: -61_250_000,
+    createdAt: new Date(),
+  }))
+  await app.overrideResponse('/accounts/*/entries*', { items, nextCursor: null })
+  await openAccount(app, 'Harbour Haulage')
+  await expect(app.getText('Payment received')).toBeVisible()
+  await captureScreen('accounts/entry-notes')
 })
 
 test('payment', async ({ app, captureScreen }) => {

@@ -103,6 +103,15 @@ test('all handovers', async ({ app, captureScreen }) => {
   await captureScreen('handovers/choose-filler')
 })
 
+test('no handovers', async ({ app, captureScreen }) => {
+  await app.overrideResponse('/cash-handovers**', EMPTY_PAGE)
+  await app.openAs('admin')
+  await app.openDrawerDestination('Cash handovers')
+  await app.pressButton('Count cash')
+  await expect(app.getText('Every Filler has handed over.')).toBeVisible()
+  await captureScreen('handovers/choose-filler-empty')
+})
+
 test('corrected handover', async ({ app, captureScreen }) => {
   await app.openAs('incharge')
   await app.openTab('Cash')

@@ -1,5 +1,5 @@
+import { openAddForm, openLocation } from '../support/adminSteps'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAddForm, openLocation } from '../support/setupScreens'
 
 const LONGEST_NAME = 'Murtala Muhammed International Airport Road Mother Station 2'
 

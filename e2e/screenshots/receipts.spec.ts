@@ -117,11 +117,11 @@ test('correction form', async ({ app, captureScreen }) => {
   await app.pressButton('Void and replace')
   await captureScreen('receipts/correction-errors')
 
-  await app.page.getByRole('radio', { name: 'Void only' }).click()
+  await app.selectOption('Void only')
   await app.pressButton('No gas delivered')
   await captureScreen('receipts/correction-void-only')
 
-  await app.page.getByRole('radio', { name: 'Issue a corrected receipt' }).click()
+  await app.selectOption('Issue a corrected receipt')
   await app.pressButton('Payment: Advance')
   await captureScreen('receipts/correction-payment')
 })

@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { correctQuantity, openReceipt, voidFill } from '../support/moneyScreens'
+import { correctQuantity, openReceipt, voidFill } from '../support/receiptSteps'
 
 test('a void receipt and its replacement link to each other', async ({ app, station }) => {
   const fill = await station.createFill()
@@ -24,8 +24,8 @@ test('changing Cash to Credit charges the account', async ({ app, station }) => 
 
   await app.pressButton('Correct fill')
   await app.pressButton('Payment: Cash')
-  await app.page.getByRole('radio', { name: /^Credit/ }).click()
-  await app.pressButton('Wrong payment type')
+  await app.selectOption('Credit')
+  await app.pressButton('Wrong payment')
   await app.pressButton('Void and replace')
   await app.confirmDialog('Void and replace')
 
@@ -38,7 +38,7 @@ test('a void without a replacement marks the receipt', async ({ app, station }) 
   await openReceipt(app, fill.receiptNo)
 
   await app.pressButton('Correct fill')
-  await app.page.getByRole('radio', { name: 'Void only' }).click()
+  await app.selectOption('Void only')
   await app.pressButton('No gas delivered')
   await app.pressButton('Void receipt')
   await app.confirmDialog('Void receipt')

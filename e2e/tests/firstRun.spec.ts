@@ -2,10 +2,9 @@ import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 
 import { expect, test } from '../support/fixtures'
-import { receiveCode } from '../support/mail'
 import { EMPTY_BACKEND, getApiUrl, getBackendEnvironment, PROJECT_DIRECTORY } from '../support/servers'
-import { signInWithPassword, signOut } from '../support/signIn'
-import { generateEmail } from '../support/users'
+import { enterEmailedCode, signInWithPassword, signOut } from '../support/signInSteps'
+import { generateEmail } from '../support/userSteps'
 
 test.use({ apiUrl: getApiUrl(EMPTY_BACKEND) })
 
@@ -63,13 +62,23 @@ test('the first Admin sets up a station whose Filler sees only the Filler screen
     await expect(app.getText('Femi Ade added')).toBeVisible()
     await app.pressButton('Back')
     await expect(app.getText('4 of 5 done')).toBeVisible()
+  })
+
+  await test.step('generate tags, which completes the checklist', async () => {
+    await app.pressButton(/^Print vehicle tags/)
+    await app.pressButton('New batch')
+    await app.pressButton('Generate tags')
+    await expect(app.getButton('Print 100 tags')).toBeVisible()
+    await app.pressButton('Back')
+    await app.openDrawerDestination('Overview')
+    await expect(app.getText('No sales in this period')).toBeVisible()
+    await expect(app.getText('Set up your station')).toBeHidden()
     await signOut(app)
   })
 
   await test.step('sign in as the Filler by code', async () => {
     await app.getField('Email').fill(fillerEmail)
-    const code = await receiveCode(fillerEmail, () => app.pressButton('Email me a code'))
-    await app.getField('6-digit code').fill(code)
+    await enterEmailedCode(app, fillerEmail, 'Email me a code')
     await app.pressButton('Not now')
   })
 

@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
-import { correctQuantity, voidFill } from '../support/moneyScreens'
+import { correctQuantity, voidFill } from '../support/receiptSteps'
 import type { Station } from '../support/Station'
 
 const startCount = async (app: AppDriver, station: Station, cashCounted: string): Promise<void> => {
@@ -64,7 +64,7 @@ test('a fill made during the count is left for the next handover', async ({ app,
   await app.open(await station.getStaff('filler'))
   await app.openTab('My cash')
   await expect(app.getText('4 kg · 1 fill')).toBeVisible()
-  await expect(app.getRow('₦5,250.00 Balanced')).toBeVisible()
+  await expect(app.getRow(/₦5,250\.00 .* Balanced/)).toBeVisible()
 })
 
 test('a correction during the count shows the new expected amount and keeps the count', async ({ app, station }) => {

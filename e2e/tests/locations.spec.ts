@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
+import { openAddForm, openLocation } from '../support/adminSteps'
 import { expect, test } from '../support/fixtures'
-import { openAddForm, openLocation } from '../support/setupScreens'
 import { generateSuffix, type Station } from '../support/Station'
 
 const NEXT_YEAR = new Date().getFullYear() + 1

@@ -1,23 +1,23 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { openReceipt, voidFill } from '../support/moneyScreens'
+import { openReceipt, voidFill } from '../support/receiptSteps'
 
 const MARKUP_NAME = `<b>Ọ̀yọ́</b> & "Сын's" 加气站`
 
-test('search finds a receipt by part of its vehicle or receipt number', async ({ app, station }) => {
-  const first = await station.createFill()
-  const second = await station.createFill()
-  await app.open(await station.getStaff('filler'))
-  await app.openTab('Receipts')
-  await expect(app.getRow(station.location.code)).toHaveCount(2)
+for (const field of ['regNumber', 'receiptNo'] as const) {
+  test(`search finds a receipt by the end of its ${field}`, async ({ app, station }) => {
+    const fill = await station.createFill()
+    await station.createFill()
+    await app.open(await station.getStaff('filler'))
+    await app.openTab('Receipts')
+    await expect(app.getRow(station.location.code)).toHaveCount(2)
 
-  await app.page.getByRole('searchbox').fill(` ${first.regNumber.slice(-6).toLowerCase()} `)
-  await expect(app.getRow(station.location.code)).toHaveText([new RegExp(first.receiptNo)])
+    await app.page.getByRole('searchbox').fill(` ${fill[field].slice(-6).toLowerCase()} `)
 
-  await app.page.getByRole('searchbox').fill(second.receiptNo.slice(-7))
-  await expect(app.getRow(station.location.code)).toHaveText([new RegExp(second.receiptNo)])
-})
+    await expect(app.getRow(station.location.code)).toHaveText([new RegExp(fill.receiptNo)])
+  })
+}
 
 test('the payment filter leaves only receipts of that type', async ({ app, station }) => {
   const account = await station.createAccount({ kind: 'credit', creditLimitMinor: 1_000_000 })
@@ -27,7 +27,7 @@ test('the payment filter leaves only receipts of that type', async ({ app, stati
   await app.openTab('Receipts')
 
   await app.pressButton('Payment')
-  await app.page.getByRole('radio', { name: 'Credit' }).click()
+  await app.selectOption('Credit')
 
   await expect(app.getRow(station.location.code)).toHaveText([new RegExp(creditFill.receiptNo)])
 })
@@ -106,7 +106,7 @@ test('the CSV export holds the receipts that match the filters', async ({ app, s
   await app.page.getByRole('checkbox', { name: 'Void' }).click()
 
   await app.pressButton('Export receipts')
-  await app.page.getByRole('radio', { name: 'Last 7 days' }).click()
+  await app.selectOption('Last 7 days')
   const csv = (await app.readSharedContent('Share CSV')).toString()
 
   expect(csv.trim().split('\n').slice(1)).toEqual([expect.stringContaining(voidedFill.receiptNo)])

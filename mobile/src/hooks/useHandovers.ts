@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
 import type {
-  CashHandoverCreate,
   CashHandoverDetail,
   ListCashHandoversData,
   ListCashHandoversResponse,
@@ -9,6 +8,7 @@ import type {
 } from '@/services/generated'
 import * as HandoverService from '@/services/HandoverService'
 import { PERSISTED_QUERY } from '@/services/queryPersistence'
+import type { CashCount } from '@/utils/cashCount'
 
 import { type IdempotentMutation, useIdempotentMutation } from './useIdempotentMutation'
 import { type PagedQuery, usePagedQuery } from './usePagedQuery'
@@ -48,9 +48,11 @@ export const useCountSnapshot = (filler: {
 export const useHandover = (handoverId: string): UseQueryResult<CashHandoverDetail> =>
   useQuery({ queryKey: ['handovers', 'detail', handoverId], queryFn: () => HandoverService.getHandover(handoverId) })
 
-export const useCreateHandover = (): IdempotentMutation<CashHandoverDetail, CashHandoverCreate> => {
+export const useCreateHandover = (snapshot: PendingHandover): IdempotentMutation<CashHandoverDetail, CashCount> => {
+  const { fillerId, locationId, countMarker, expectedMinor } = snapshot
   const queryClient = useQueryClient()
-  const createHandover = async (body: CashHandoverCreate, clientKey: string): Promise<CashHandoverDetail> => {
+  const createHandover = async (count: CashCount, clientKey: string): Promise<CashHandoverDetail> => {
+    const body = { ...count, fillerId, locationId, countMarker, expectedMinor }
     const handover = await HandoverService.createHandover(body, clientKey)
     queryClient.setQueryData(['handovers', 'detail', handover.id], handover)
     return handover

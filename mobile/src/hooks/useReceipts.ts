@@ -1,9 +1,8 @@
 import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
-import type { FillVoid, ListReceiptsData, ListReceiptsResponse, ReceiptDetail } from '@/services/generated'
+import type { ListReceiptsData, ListReceiptsResponse, ReceiptDetail } from '@/services/generated'
 import * as ReceiptService from '@/services/ReceiptService'
 
-import { type IdempotentMutation, useIdempotentMutation } from './useIdempotentMutation'
 import { type PagedQuery, usePagedQuery } from './usePagedQuery'
 
 export type ReceiptFilters = NonNullable<ListReceiptsData['query']>
@@ -25,16 +24,3 @@ export const useReceiptList = (
 
 export const useReceipt = (receiptId: string): UseQueryResult<ReceiptDetail> =>
   useQuery({ queryKey: ['receipts', 'detail', receiptId], queryFn: () => ReceiptService.getReceipt(receiptId) })
-
-/** The request needs no `clientKey`, because the server voids a fill only once. */
-export const useVoidFill = (fillId: string): IdempotentMutation<void, FillVoid> => {
-  const queryClient = useQueryClient()
-  const voidFill = async (body: FillVoid): Promise<void> => {
-    const { voidedFill, replacementFill } = await ReceiptService.voidFill(fillId, body)
-    if (replacementFill) {
-      cacheReceipt(queryClient, replacementFill)
-    }
-    cacheReceipt(queryClient, voidedFill)
-  }
-  return useIdempotentMutation(voidFill, ['fill'])
-}

@@ -1,3 +1,4 @@
+import { getErrorCode } from './ApiError'
 import * as api from './generated'
 
 export const listLocations = async (query: api.ListLocationsData['query']): Promise<api.ListLocationsResponse> =>
@@ -6,8 +7,25 @@ export const listLocations = async (query: api.ListLocationsData['query']): Prom
 export const getLocation = async (locationId: string): Promise<api.LocationDetail> =>
   (await api.getLocation({ path: { location_id: locationId } })).data
 
-export const createLocation = async (body: api.LocationCreate): Promise<api.LocationDetail> =>
-  (await api.createLocation({ body })).data
+const findIdenticalLocation = async (values: api.LocationCreate): Promise<api.LocationDetail | undefined> => {
+  const { items } = await listLocations({ q: values.code })
+  const fields = ['code', 'name', 'timeZone', 'pricePerKgMinor'] as const
+  const match = items.find((location) => fields.every((field) => location[field] === values[field]))
+  return match && getLocation(match.id)
+}
+
+/** A retry after a lost response conflicts with the location that the first attempt created, and returns it. */
+export const createLocation = async (body: api.LocationCreate): Promise<api.LocationDetail> => {
+  try {
+    return (await api.createLocation({ body })).data
+  } catch (error) {
+    const location = getErrorCode(error) === 'duplicate_location_code' && (await findIdenticalLocation(body))
+    if (!location) {
+      throw error
+    }
+    return location
+  }
+}
 
 export const updateLocation = async (locationId: string, body: api.LocationUpdate): Promise<api.LocationDetail> =>
   (await api.updateLocation({ path: { location_id: locationId }, body })).data

@@ -5,7 +5,7 @@ import { t } from '@/lang/i18n'
 import { buildAmountSchema, buildTextSchema, reasonSchema } from './fieldSchemas'
 import { type Currency, formatMoney } from './money'
 
-export interface CashCountInput {
+interface CashCountInput {
   cashCountedMinor: string
   slipsMinor: string
   note: string
@@ -21,7 +21,7 @@ type AmountField = 'cashCountedMinor' | 'slipsMinor'
 
 const DIFFERENCE_TONES = { balanced: 'success', short: 'error', over: 'warning' } as const
 
-export interface Difference {
+interface Difference {
   /** `Balanced`, `₦500.00 short` or `₦500.00 over` */
   text: string
   tone: 'success' | 'error' | 'warning'

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import ListRow from '@/components/ListRow'
-import Text from '@/components/Text'
+import AmountRow from '@/components/AmountRow'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { CashHandoverSummary } from '@/services/generated'
@@ -25,26 +23,15 @@ const HandoverRow = ({ handover, title, subtitle }: HandoverRowProps): ReactNode
   const isCorrected = handover.correctedExpectedMinor !== handover.expectedMinor
 
   return (
-    <ListRow
+    <AmountRow
       title={title}
       subtitle={joinDetails(subtitle, isCorrected && t('handovers.corrected'))}
-      trailing={
-        <View style={styles.amounts}>
-          <Text variant="strong" tabular>
-            {formatMoney(calculateReceivedMinor(handover), currency)}
-          </Text>
-          <Text variant="secondary" weight="medium" color={difference.tone}>
-            {difference.text}
-          </Text>
-        </View>
-      }
+      amountText={formatMoney(calculateReceivedMinor(handover), currency)}
+      caption={difference.text}
+      captionColor={difference.tone}
       onPress={() => navigation.navigate('HandoverDetail', { handoverId: handover.id })}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  amounts: { marginLeft: 'auto', alignItems: 'flex-end' },
-})
 
 export default HandoverRow

@@ -28,7 +28,9 @@ const LocationCashList = ({ renderPending, renderRow }: LocationCashListProps): 
       onRefresh={pendingQuery.refetch}
       header={
         <>
-          <PendingHandoversView query={pendingQuery}>{renderPending}</PendingHandoversView>
+          <PendingHandoversView query={pendingQuery} isFailureReported={historyQuery.isError}>
+            {renderPending}
+          </PendingHandoversView>
           <SectionTitle title={t('handovers.history')} />
         </>
       }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 
-import ListRow from '@/components/ListRow'
+import AmountRow from '@/components/AmountRow'
 import RowGroup from '@/components/RowGroup'
-import Text from '@/components/Text'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { StackParamList } from '@/navigation/routes'
@@ -24,7 +23,7 @@ const PendingHandoverRows = ({ pendingHandovers, showsLocation, onSelect }: Pend
   return (
     <RowGroup>
       {pendingHandovers.map(({ fillerId, locationId, ...pending }) => (
-        <ListRow
+        <AmountRow
           key={`${locationId}:${fillerId}`}
           title={pending.fillerName}
           subtitle={joinDetails(
@@ -33,12 +32,9 @@ const PendingHandoverRows = ({ pendingHandovers, showsLocation, onSelect }: Pend
               ? pending.locationName
               : t('handovers.since', { time: formatRecentTime(pending.firstFillAt, pending.timeZone) }),
           )}
-          trailing={
-            <Text variant="strong" tabular>
-              {formatMoney(pending.expectedMinor, currency)}
-            </Text>
-          }
-          hasChevron
+          amountText={formatMoney(pending.expectedMinor, currency)}
+          caption={t('handovers.pending.count')}
+          captionColor="primary"
           onPress={() => onSelect({ fillerId, locationId })}
         />
       ))}

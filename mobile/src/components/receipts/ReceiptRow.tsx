@@ -1,18 +1,45 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import Touchable from '@/components/Touchable'
+import AmountRow from '@/components/AmountRow'
+import { useCurrency } from '@/hooks/useSession'
+import { t } from '@/lang/i18n'
+import type { ReceiptSummary } from '@/services/generated'
+import { formatRecentTime, formatTime } from '@/utils/dates'
+import { formatMoney } from '@/utils/money'
+import { formatKilograms } from '@/utils/quantity'
+import { joinDetails } from '@/utils/text'
 
-import ReceiptSummaryLines, { type ReceiptSummaryLinesProps } from './ReceiptSummaryLines'
+const VOID_PROPS = {
+  amountColor: 'textMuted',
+  isAmountStruck: true,
+  caption: t('receipts.statuses.void'),
+  captionColor: 'error',
+} as const
 
-/** One fill in a list. It opens the receipt. */
-const ReceiptRow = (props: ReceiptSummaryLinesProps): ReactNode => {
+interface ReceiptRowProps {
+  receipt: ReceiptSummary
+  /** Omits the day, which the section title shows. */
+  isGroupedByDay?: boolean
+  opensReceipt?: boolean
+}
+
+const ReceiptRow = ({ receipt, isGroupedByDay = false, opensReceipt = true }: ReceiptRowProps): ReactNode => {
   const navigation = useNavigation()
+  const currency = useCurrency()
+  const formatFillTime = isGroupedByDay ? formatTime : formatRecentTime
 
   return (
-    <Touchable onPress={() => navigation.navigate('Receipt', { receiptId: props.receipt.id })}>
-      <ReceiptSummaryLines {...props} />
-    </Touchable>
+    <AmountRow
+      title={receipt.regNumber}
+      titleVariant="plate"
+      subtitle={joinDetails(formatKilograms(receipt.quantityKg), formatFillTime(receipt.at, receipt.timeZone))}
+      amountText={formatMoney(receipt.amountMinor, currency)}
+      caption={t(`common.paymentTypes.${receipt.paymentType}`)}
+      footnote={receipt.receiptNo}
+      onPress={opensReceipt ? () => navigation.navigate('Receipt', { receiptId: receipt.id }) : undefined}
+      {...(receipt.voidedAt !== null && VOID_PROPS)}
+    />
   )
 }
 

@@ -10,7 +10,12 @@ export const accounts = {
   note: 'Note',
   balance: {
     labels: { owed: 'Owes', inCredit: 'In credit', held: 'Balance', overdrawn: 'Overdrawn' },
-    warnings: { nearLimit: 'near limit', atLimit: 'no credit', low: 'low', empty: 'no funds' },
+    warnings: {
+      nearLimit: 'Owes · near limit',
+      atLimit: 'Owes · no credit left',
+      low: 'Low balance',
+      empty: 'No funds',
+    },
     notices: {
       nearLimit: 'Near the credit limit.',
       atLimit: 'No credit left. Its vehicles must pay cash.',
@@ -24,19 +29,13 @@ export const accounts = {
     advanceHelp: 'Paid in advance for future fills',
     adjust: 'Adjust',
   },
-  unconfirmed: {
-    notice: 'No answer came, so this may already be saved. Try again: it will not be saved twice.',
-    leaveTitle: 'Leave without knowing?',
-    leaveMessage: 'This may already be saved. Check the account before you enter it again.',
-    leave: 'Leave',
-    stay: 'Stay',
-  },
+  leaveMessage: 'This may already be saved. Check the account before you enter it again.',
   form: {
     addTitle: 'Add account',
     editTitle: 'Edit account',
     name: 'Customer name',
     nameRequired: 'Enter the customer’s name.',
-    kindTitle: 'Kind (can’t be changed later)',
+    kindTitle: 'How they pay (can’t be changed later)',
     kindHelp: { credit: 'Fills now and pays later, up to a limit', advance: 'Pays first and fills from the balance' },
     creditLimit: 'Credit limit',
     creditLimitHelp: 'The most that this customer may owe.',
@@ -63,7 +62,7 @@ export const accounts = {
     amountLabels: { topup: 'Amount received', adjustment: 'Amount' },
     noteLabels: { topup: 'Note (optional)', adjustment: 'Note' },
     noteHelp: {
-      topup: 'Such as a transfer reference. It shows on the statement.',
+      topup: 'Shows on the statement, such as a transfer reference.',
       adjustment: 'Why the balance changes. It shows on the statement.',
     },
     noteRequired: 'Say why the balance changes.',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
+import AmountCard from '@/components/AmountCard'
 import Divider from '@/components/Divider'
-import AmountCard from '@/components/handovers/AmountCard'
 import SalesTotals from '@/components/handovers/SalesTotals'
 import { t } from '@/lang/i18n'
 import type { PendingHandover } from '@/services/generated'
@@ -15,7 +15,7 @@ interface MyCashCardProps {
 const MyCashCard = ({ pending }: MyCashCardProps): ReactNode => {
   const label = t('handovers.myCash.total')
   if (!pending) {
-    return <AmountCard label={label} amountMinor={0} caption={t('handovers.myCash.nothingPending')} />
+    return <AmountCard label={label} amount={0} caption={t('handovers.myCash.nothingPending')} />
   }
   const caption = joinDetails(
     t('handovers.cashFillCount', { count: pending.totals.cashFillCount }),
@@ -23,7 +23,7 @@ const MyCashCard = ({ pending }: MyCashCardProps): ReactNode => {
   )
 
   return (
-    <AmountCard label={label} amountMinor={pending.expectedMinor} caption={caption}>
+    <AmountCard label={label} amount={pending.expectedMinor} caption={caption}>
       <Divider dashed />
       <SalesTotals totals={pending.totals} />
     </AmountCard>

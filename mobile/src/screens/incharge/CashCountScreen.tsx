@@ -7,11 +7,22 @@ import StateView from '@/components/StateView'
 import { useCountSnapshot } from '@/hooks/useHandovers'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
+import { getErrorText } from '@/services/ApiError'
+import { showToast } from '@/utils/toast'
 
 import CashCountForm from './CashCountForm'
 
 const CashCountScreen = ({ navigation, route }: StackScreenProps<'CashCount'>): ReactNode => {
   const query = useCountSnapshot(route.params)
+
+  const refetchSnapshot = async (): Promise<void> => {
+    const { data: snapshot, error } = await query.refetch()
+    if (error) {
+      showToast(getErrorText(error), 'error')
+    } else if (snapshot) {
+      showToast(t('errors.handover_changed'), 'error')
+    }
+  }
 
   return (
     <Screen title={t('handovers.count.title')} subtitle={query.data?.locationName}>
@@ -19,7 +30,7 @@ const CashCountScreen = ({ navigation, route }: StackScreenProps<'CashCount'>): 
         // Outside `QueryView`, whose offline banner would offer to refetch the snapshot during the count.
         <CashCountForm
           snapshot={query.data}
-          onSnapshotStale={query.refetch}
+          onSnapshotStale={refetchSnapshot}
           onRecorded={(handoverId) => navigation.replace('HandoverDetail', { handoverId })}
         />
       ) : (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 
-import AmountCard from '@/components/handovers/AmountCard'
+import AmountCard from '@/components/AmountCard'
 import HandoverRow from '@/components/handovers/HandoverRow'
 import LocationCashList from '@/components/handovers/LocationCashList'
 import PendingHandoverRows from '@/components/handovers/PendingHandoverRows'
@@ -18,7 +18,7 @@ const CashScreen = ({ navigation }: HomeScreenProps<'Cash'>): ReactNode => (
         <>
           <AmountCard
             label={t('handovers.pending.total')}
-            amountMinor={pendingHandovers.reduce((totalMinor, { expectedMinor }) => totalMinor + expectedMinor, 0)}
+            amount={pendingHandovers.reduce((totalMinor, { expectedMinor }) => totalMinor + expectedMinor, 0)}
             caption={t('handovers.pending.fillerCount', { count: pendingHandovers.length })}
           />
           {pendingHandovers.length > 0 && (

@@ -30,3 +30,15 @@ it('keeps the expected amount when a live event announces another fill', async (
   expect(screen.getByText('₦10,500.00')).toBeOnTheScreen()
   expect(screen.queryByText('₦12,500.00')).toBeNull()
 })
+
+it('does not refer to a new amount when someone else has counted the cash', async () => {
+  await startCount()
+  await fillField('Cash counted', '10,500')
+  fakeApi.stubError('POST', '/cash-handovers', 409, 'handover_changed')
+  fakeApi.stubRoute('GET', '/cash-handovers/pending', { body: { items: [] } })
+
+  await pressButton('Record handover')
+
+  expect(await screen.findByText('Nothing to count')).toBeOnTheScreen()
+  expect(screen.queryByText(/Check the new amount/)).toBeNull()
+})

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react'
 
 import Chip from '@/components/Chip'
 import ChipRow from '@/components/ChipRow'
-import QueryView from '@/components/QueryView'
+import QueryPlaceholder from '@/components/QueryPlaceholder'
 import Screen from '@/components/Screen'
 import { useAccount } from '@/hooks/useAccounts'
 import { t } from '@/lang/i18n'
@@ -18,13 +18,10 @@ const AccountDetailScreen = ({ navigation, route }: StackScreenProps<'AccountDet
   const [tab, setTab] = useState<'ledger' | 'vehicles'>('ledger')
   const account = query.data
 
-  // `QueryView` supplies only the loading and error states here, because each tab's list has the offline banner.
   if (!account) {
     return (
       <Screen title={t('accounts.title')}>
-        <QueryView query={query} errorTitle={t('accounts.detailLoadError')}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={query} errorTitle={t('accounts.detailLoadError')} />
       </Screen>
     )
   }

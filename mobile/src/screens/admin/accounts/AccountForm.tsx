@@ -1,15 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
+import IdempotentSubmitButton from '@/components/IdempotentSubmitButton'
 import ScrollContent from '@/components/ScrollContent'
+import { useIdempotentForm } from '@/hooks/useIdempotentForm'
 import { useIdempotentMutation } from '@/hooks/useIdempotentMutation'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useCurrency } from '@/hooks/useSession'
-import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
+import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import * as AccountService from '@/services/AccountService'
 import type { AccountDetail } from '@/services/generated'
-import { type Confirmation, requestConfirmation } from '@/stores/confirmationStore'
+import type { Confirmation } from '@/stores/confirmationStore'
 import { formatAmount } from '@/utils/money'
 import { showToast } from '@/utils/toast'
 
@@ -20,8 +21,6 @@ import {
   buildCreateConfirmation,
   buildLimitConfirmation,
 } from './accountFormRules'
-import SubmitAction from './SubmitAction'
-import { UNCONFIRMED_LEAVE_CONFIRMATION } from './unconfirmedWrite'
 
 interface AccountFormProps {
   /** The account to edit. Without it the form adds one. */
@@ -38,7 +37,7 @@ const AccountForm = ({ account }: AccountFormProps): ReactNode => {
     openingBalanceMinor: '',
     openingBalanceNote: '',
   })
-  const { isDirty, dirtyFields } = form.formState
+  const { dirtyFields } = form.formState
 
   // An update holds only the edited fields, so a rename never restores a limit that another Admin changed.
   const saveAccount = (values: AccountFormValues, clientKey: string): Promise<AccountDetail> =>
@@ -49,8 +48,6 @@ const AccountForm = ({ account }: AccountFormProps): ReactNode => {
         })
       : AccountService.createAccount(values, clientKey)
   const mutation = useIdempotentMutation(saveAccount, ['account'])
-  const isLocked = mutation.isPending || mutation.isUnconfirmed
-  const { disableGuard } = useLeaveGuard(isDirty, isLocked ? UNCONFIRMED_LEAVE_CONFIRMATION : undefined)
 
   const buildConfirmation = (values: AccountFormValues): Confirmation | null => {
     if (!account) {
@@ -59,24 +56,20 @@ const AccountForm = ({ account }: AccountFormProps): ReactNode => {
     return dirtyFields.creditLimitMinor ? buildLimitConfirmation(values, account, currency) : null
   }
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const confirmation = mutation.isUnconfirmed ? null : buildConfirmation(values)
-    if (confirmation && !(await requestConfirmation(confirmation))) {
-      return
-    }
-    mutation.submit(values, {
-      onSuccess: ({ id, name }) => {
-        showToast(t('accounts.form.saved', { name }))
-        disableGuard()
-        navigation.dispatch(account ? StackActions.pop() : StackActions.replace('AccountDetail', { accountId: id }))
-      },
-      onError: (error) => showSubmitError(form, error),
-    })
+  const submission = useIdempotentForm({
+    form,
+    mutation,
+    leaveMessage: t('accounts.leaveMessage'),
+    buildConfirmation,
+    onSuccess: ({ id, name }) => {
+      showToast(t('accounts.form.saved', { name }))
+      navigation.dispatch(account ? StackActions.pop() : StackActions.replace('AccountDetail', { accountId: id }))
+    },
   })
 
   return (
-    <ScrollContent footer={<SubmitAction label={t('accounts.form.save')} mutation={mutation} onPress={submitForm} />}>
-      <AccountFields form={form} isNew={!account} isLocked={isLocked} />
+    <ScrollContent footer={<IdempotentSubmitButton label={t('accounts.form.save')} submission={submission} />}>
+      <AccountFields form={form} isNew={!account} isLocked={submission.isLocked} />
     </ScrollContent>
   )
 }

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import ListRow from '@/components/ListRow'
+import AmountRow from '@/components/AmountRow'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AccountSummary } from '@/services/generated'
-import { getBalanceState, getFundsWarning } from '@/utils/accountBalance'
 import { formatMoney } from '@/utils/money'
-import { joinDetails } from '@/utils/text'
 
-import AmountColumn from './AmountColumn'
+import { FUNDS_WARNING_TONES, getBalanceCaption, getFundsWarning } from './accountBalance'
 
 interface AccountRowProps {
   account: AccountSummary
@@ -18,23 +16,15 @@ interface AccountRowProps {
 const AccountRow = ({ account }: AccountRowProps): ReactNode => {
   const navigation = useNavigation()
   const currency = useCurrency()
-  const state = getBalanceState(account.kind, account.balanceMinor)
   const warning = getFundsWarning(account)
 
   return (
-    <ListRow
+    <AmountRow
       title={account.name}
       subtitle={t(`accounts.kinds.${account.kind}`)}
-      trailing={
-        <AmountColumn
-          amountText={formatMoney(Math.abs(account.balanceMinor), currency)}
-          caption={joinDetails(
-            t(`accounts.balance.labels.${state}`),
-            warning && t(`accounts.balance.warnings.${warning}`),
-          )}
-          captionColor={warning ? 'error' : undefined}
-        />
-      }
+      amountText={formatMoney(Math.abs(account.balanceMinor), currency)}
+      caption={getBalanceCaption(account)}
+      captionColor={warning ? FUNDS_WARNING_TONES[warning] : undefined}
       onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
     />
   )

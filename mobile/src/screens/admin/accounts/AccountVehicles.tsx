@@ -24,7 +24,7 @@ interface AccountVehiclesProps {
 const AccountVehicles = ({ account, ...listProps }: AccountVehiclesProps): ReactNode => {
   const navigation = useNavigation()
   const query = useVehicleList({ accountId: account.id })
-  const { unlinkVehicle, isPending } = useVehicleLinking(account)
+  const { unlinkVehicle, pendingVehicleId } = useVehicleLinking(account)
 
   return (
     <>
@@ -54,7 +54,7 @@ const AccountVehicles = ({ account, ...listProps }: AccountVehiclesProps): React
               size="small"
               label={t('accounts.vehicles.unlink.confirm')}
               accessibilityLabel={t('accounts.vehicles.unlinkLabel', { regNumber: vehicle.regNumber })}
-              disabled={isPending}
+              disabled={pendingVehicleId !== undefined}
               onPress={() => unlinkVehicle(vehicle)}
             />
           </View>

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react'
 
 import AmountCard from '@/components/AmountCard'
 import Banner from '@/components/Banner'
-import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AccountSummary } from '@/services/generated'
 import type { ColorName } from '@/theme/colors'
-import { type BalanceState, getBalanceState, getFundsWarning } from '@/utils/accountBalance'
-import { formatMoney } from '@/utils/money'
 
+import { type BalanceState, FUNDS_WARNING_TONES, getBalanceState, getFundsWarning } from './accountBalance'
 import CreditUsage from './CreditUsage'
 
 const AMOUNT_COLORS: Record<BalanceState, ColorName> = {
@@ -25,14 +23,13 @@ interface BalanceCardProps {
 
 const BalanceCard = ({ account }: BalanceCardProps): ReactNode => {
   const navigation = useNavigation()
-  const currency = useCurrency()
   const state = getBalanceState(account.kind, account.balanceMinor)
   const warning = getFundsWarning(account)
 
   return (
     <AmountCard
       label={t(`accounts.balance.labels.${state}`)}
-      amountText={formatMoney(Math.abs(account.balanceMinor), currency)}
+      amount={Math.abs(account.balanceMinor)}
       amountColor={AMOUNT_COLORS[state]}
       caption={state === 'held' ? t('accounts.balance.advanceHelp') : undefined}
       action={{
@@ -42,7 +39,13 @@ const BalanceCard = ({ account }: BalanceCardProps): ReactNode => {
       }}
     >
       {account.kind === 'credit' && <CreditUsage account={account} />}
-      {warning && <Banner tone="warning" text={t(`accounts.balance.notices.${warning}`)} />}
+      {warning && (
+        <Banner
+          tone={FUNDS_WARNING_TONES[warning]}
+          isAnnounced={false}
+          text={t(`accounts.balance.notices.${warning}`)}
+        />
+      )}
     </AmountCard>
   )
 }

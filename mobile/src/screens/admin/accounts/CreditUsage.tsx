@@ -7,8 +7,9 @@ import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AccountSummary } from '@/services/generated'
 import { spacing } from '@/theme/layout'
-import { calculateCreditUsage } from '@/utils/accountBalance'
 import { formatMoney } from '@/utils/money'
+
+import { calculateCreditUsage } from './accountBalance'
 
 interface CreditUsageProps {
   account: AccountSummary

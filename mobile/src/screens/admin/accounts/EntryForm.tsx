@@ -6,20 +6,20 @@ import Card from '@/components/Card'
 import DetailRow from '@/components/DetailRow'
 import FormAmountField from '@/components/FormAmountField'
 import FormTextField from '@/components/FormTextField'
+import IdempotentSubmitButton from '@/components/IdempotentSubmitButton'
 import OptionRow from '@/components/OptionRow'
 import ScrollContent from '@/components/ScrollContent'
+import { useIdempotentForm } from '@/hooks/useIdempotentForm'
 import { useIdempotentMutation } from '@/hooks/useIdempotentMutation'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useCurrency } from '@/hooks/useSession'
-import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
+import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import * as AccountService from '@/services/AccountService'
 import type { AccountSummary } from '@/services/generated'
-import { requestConfirmation } from '@/stores/confirmationStore'
-import { getBalanceState } from '@/utils/accountBalance'
 import { formatMoney } from '@/utils/money'
 import { showToast } from '@/utils/toast'
 
+import { getBalanceState } from './accountBalance'
 import {
   buildEntryConfirmation,
   buildEntryFormSchema,
@@ -27,8 +27,6 @@ import {
   type EntryFormValues,
   getEntryAction,
 } from './entryFormRules'
-import SubmitAction from './SubmitAction'
-import { UNCONFIRMED_LEAVE_CONFIRMATION } from './unconfirmedWrite'
 
 interface EntryFormProps {
   account: AccountSummary
@@ -44,25 +42,21 @@ const EntryForm = ({ account, kind }: EntryFormProps): ReactNode => {
     (values: EntryFormValues, clientKey) => AccountService.createAccountEntry(account.id, { ...values, clientKey }),
     ['account'],
   )
-  const isLocked = mutation.isPending || mutation.isUnconfirmed
-  const { disableGuard } = useLeaveGuard(form.formState.isDirty, isLocked ? UNCONFIRMED_LEAVE_CONFIRMATION : undefined)
+  const submission = useIdempotentForm({
+    form,
+    mutation,
+    leaveMessage: t('accounts.leaveMessage'),
+    buildConfirmation: (values) => buildEntryConfirmation(values, account, currency),
+    onSuccess: () => {
+      showToast(t(`accounts.entry.${getEntryAction(kind, account.kind)}.saved`))
+      navigation.goBack()
+    },
+  })
+  const { isLocked } = submission
   const balanceLabel = t(`accounts.balance.labels.${getBalanceState(account.kind, account.balanceMinor)}`)
 
-  const submitForm = form.handleSubmit(async (values) => {
-    if (mutation.isUnconfirmed || (await requestConfirmation(buildEntryConfirmation(values, account, currency)))) {
-      mutation.submit(values, {
-        onSuccess: () => {
-          showToast(t(`accounts.entry.${getEntryAction(kind, account.kind)}.saved`))
-          disableGuard()
-          navigation.goBack()
-        },
-        onError: (error) => showSubmitError(form, error),
-      })
-    }
-  })
-
   return (
-    <ScrollContent footer={<SubmitAction label={t('common.continue')} mutation={mutation} onPress={submitForm} />}>
+    <ScrollContent footer={<IdempotentSubmitButton label={t('common.continue')} submission={submission} />}>
       <Card>
         <DetailRow
           label={t('accounts.entry.balanceNow', { label: balanceLabel })}

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import ListRow from '@/components/ListRow'
+import AmountRow from '@/components/AmountRow'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AccountKind, StatementEntry } from '@/services/generated'
-import { formatBalance } from '@/utils/accountBalance'
 import { formatRecentTime } from '@/utils/dates'
 import { formatSignedMoney } from '@/utils/money'
 import { formatKilograms } from '@/utils/quantity'
-import { getCorrectionText, getEntryTitle } from '@/utils/statement'
-import { joinDetails } from '@/utils/text'
+import { capitalizeText, joinDetails } from '@/utils/text'
 
-import AmountColumn from './AmountColumn'
+import { formatBalance } from './accountBalance'
+import { getCorrectionText, getEntryTitle } from './statement'
 
 interface EntryRowProps {
   entry: StatementEntry
@@ -26,20 +25,17 @@ const EntryRow = ({ entry, accountKind, isVoid = false }: EntryRowProps): ReactN
   const currency = useCurrency()
   const { fill } = entry
   const addsFunds = accountKind === 'credit' ? entry.amountMinor < 0 : entry.amountMinor > 0
-  const description = getCorrectionText(entry) ?? (fill ? formatKilograms(fill.quantityKg) : entry.note)
+  const time = formatRecentTime(entry.createdAt, entry.timeZone)
 
   return (
-    <ListRow
+    <AmountRow
       title={joinDetails(getEntryTitle(entry, accountKind), isVoid && t('accounts.ledger.void'))}
       titleColor={isVoid ? 'textMuted' : undefined}
-      subtitle={joinDetails(description, formatRecentTime(entry.createdAt, entry.timeZone))}
-      trailing={
-        <AmountColumn
-          amountText={formatSignedMoney(entry.amountMinor, currency)}
-          amountColor={addsFunds ? 'success' : undefined}
-          caption={formatBalance(accountKind, entry.balanceAfterMinor, currency)}
-        />
-      }
+      subtitle={fill ? joinDetails(formatKilograms(fill.quantityKg), time) : capitalizeText(time)}
+      amountText={formatSignedMoney(entry.amountMinor, currency)}
+      amountColor={addsFunds ? 'success' : undefined}
+      caption={formatBalance(accountKind, entry.balanceAfterMinor, currency)}
+      footnote={joinDetails(getCorrectionText(entry), entry.note)}
       onPress={fill ? () => navigation.navigate('Receipt', { receiptId: fill.id }) : undefined}
     />
   )

@@ -5,16 +5,16 @@ import ChipRow from '@/components/ChipRow'
 import DateRangeChip from '@/components/DateRangeChip'
 import { t } from '@/lang/i18n'
 import type { DateRange } from '@/utils/dates'
-import { STATEMENT_PERIODS, type StatementPeriod } from '@/utils/statement'
+import { MONTH_PERIODS, type MonthPeriod } from '@/utils/monthPeriods'
 
 interface StatementPeriodChipsProps {
-  value: StatementPeriod | DateRange
-  onChange: (value: StatementPeriod | DateRange) => void
+  value: MonthPeriod | DateRange
+  onChange: (value: MonthPeriod | DateRange) => void
 }
 
 const StatementPeriodChips = ({ value, onChange }: StatementPeriodChipsProps): ReactNode => (
   <ChipRow wraps>
-    {STATEMENT_PERIODS.map((period) => (
+    {MONTH_PERIODS.map((period) => (
       <Chip
         key={period}
         role="radio"

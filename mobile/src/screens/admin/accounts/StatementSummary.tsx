@@ -6,10 +6,10 @@ import Divider from '@/components/Divider'
 import { useCurrency } from '@/hooks/useSession'
 import type { AccountStatement } from '@/services/generated'
 import { formatDateRange } from '@/utils/dates'
-import { formatMoney } from '@/utils/money'
 import { formatKilograms } from '@/utils/quantity'
-import { formatClosingLabel, listSummaryLines } from '@/utils/statement'
 import { joinDetails } from '@/utils/text'
+
+import { formatClosingLabel, listSummaryLines } from './statement'
 
 interface StatementSummaryProps {
   statement: AccountStatement
@@ -21,7 +21,7 @@ const StatementSummary = ({ statement }: StatementSummaryProps): ReactNode => {
   return (
     <AmountCard
       label={formatClosingLabel(statement)}
-      amountText={formatMoney(Math.abs(statement.closingBalanceMinor), currency)}
+      amount={Math.abs(statement.closingBalanceMinor)}
       caption={joinDetails(formatDateRange(statement), formatKilograms(statement.totals.quantityKg))}
     >
       <Divider dashed />

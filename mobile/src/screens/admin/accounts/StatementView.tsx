@@ -15,11 +15,13 @@ import * as AccountService from '@/services/AccountService'
 import type { AccountOption } from '@/services/generated'
 import { layout } from '@/theme/layout'
 import type { DateRange } from '@/utils/dates'
+import { getMonthRange, type MonthPeriod } from '@/utils/monthPeriods'
 import { getBusinessDate } from '@/utils/reportPeriods'
-import { buildStatementFileName, getStatementRange, type StatementPeriod } from '@/utils/statement'
-import { buildStatementHtml } from '@/utils/statementHtml'
+
 
 import EntryRow from './EntryRow'
+import { buildStatementFileName } from './statement'
+import { buildStatementHtml } from './statementHtml'
 import StatementPeriodChips from './StatementPeriodChips'
 import StatementSummary from './StatementSummary'
 
@@ -31,8 +33,8 @@ const StatementView = ({ account }: StatementViewProps): ReactNode => {
   const currency = useCurrency()
   const timeZones = useCurrentUser().locations.map(({ timeZone }) => timeZone)
   const today = getBusinessDate(useCurrentTime(), timeZones)
-  const [period, setPeriod] = useState<StatementPeriod | DateRange>('thisMonth')
-  const range = typeof period === 'string' ? getStatementRange(period, today) : period
+  const [period, setPeriod] = useState<MonthPeriod | DateRange>('thisMonth')
+  const range = typeof period === 'string' ? getMonthRange(period, today) : period
   const query = useAccountStatement(account.id, range)
   const statement = query.data?.pages[0]
   const periodChips = <StatementPeriodChips value={period} onChange={setPeriod} />

@@ -25,7 +25,7 @@ interface VehicleLinkListProps {
 const VehicleLinkList = ({ account }: VehicleLinkListProps): ReactNode => {
   const search = useSearchText()
   const query = useVehicleList({ q: search.q })
-  const { linkVehicle, isPending } = useVehicleLinking(account)
+  const { linkVehicle, pendingVehicleId } = useVehicleLinking(account)
 
   return (
     <PagedList
@@ -53,7 +53,7 @@ const VehicleLinkList = ({ account }: VehicleLinkListProps): ReactNode => {
             vehicle={vehicle}
             subtitle={describeOwnership(vehicle)}
             trailing={
-              isPending ? (
+              vehicle.id === pendingVehicleId ? (
                 <Spinner />
               ) : (
                 <Icon name={vehicle.accountId ? 'swap-horizontal' : 'plus-circle-outline'} color="primary" />

@@ -4,9 +4,10 @@ import { t } from '@/lang/i18n'
 import type { AccountEntryCreate, AccountKind, AccountSummary } from '@/services/generated'
 import { zAccountEntryCreate } from '@/services/generated/zod.gen'
 import type { Confirmation } from '@/stores/confirmationStore'
-import { calculateBalanceAfter, getBalanceState } from '@/utils/accountBalance'
 import { buildAmountSchema, buildTextSchema } from '@/utils/fieldSchemas'
 import { type Currency, formatMoney, formatSignedMoney } from '@/utils/money'
+
+import { calculateBalanceAfter, getBalanceState } from './accountBalance'
 
 export const DIRECTIONS = ['increase', 'decrease'] as const
 

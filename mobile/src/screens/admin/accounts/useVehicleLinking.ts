@@ -1,3 +1,5 @@
+import { useState } from 'react'
+
 import { useApiMutation } from '@/hooks/useApiMutation'
 import { t } from '@/lang/i18n'
 import type { AccountOption, VehicleSummary } from '@/services/generated'
@@ -8,11 +10,13 @@ import { showToast } from '@/utils/toast'
 interface VehicleLinking {
   linkVehicle: (vehicle: VehicleSummary) => Promise<void>
   unlinkVehicle: (vehicle: VehicleSummary) => Promise<void>
-  isPending: boolean
+  /** The vehicle whose change is in flight. */
+  pendingVehicleId: string | undefined
 }
 
 /** Each change asks for confirmation. Linking a vehicle of another account names that account. */
 export const useVehicleLinking = (account: AccountOption): VehicleLinking => {
+  const [changedVehicleId, setChangedVehicleId] = useState<string>()
   const { submit, isPending } = useApiMutation(
     ({ id, version, accountId }: VehicleSummary) => VehicleService.updateVehicle(id, { version, accountId }),
     ['vehicle', 'account'],
@@ -31,6 +35,7 @@ export const useVehicleLinking = (account: AccountOption): VehicleLinking => {
       isDestructive: action === 'unlink',
     })
     if (isConfirmed) {
+      setChangedVehicleId(vehicle.id)
       submit(
         { ...vehicle, accountId: action === 'unlink' ? null : account.id },
         { onSuccess: () => showToast(t(`accounts.vehicles.${action}.saved`, names)) },
@@ -41,6 +46,6 @@ export const useVehicleLinking = (account: AccountOption): VehicleLinking => {
   return {
     linkVehicle: (vehicle) => changeAccount(vehicle, vehicle.accountId ? 'move' : 'link'),
     unlinkVehicle: (vehicle) => changeAccount(vehicle, 'unlink'),
-    isPending,
+    pendingVehicleId: isPending ? changedVehicleId : undefined,
   }
 }

@@ -5,9 +5,10 @@ import Screen from '@/components/Screen'
 import { useLocation } from '@/hooks/useLocations'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
-import { listArms } from '@/utils/equipment'
 
 import ArmDetails from './ArmDetails'
+import { listArms } from './equipment'
+
 
 const ArmDetailScreen = ({ route }: StackScreenProps<'ArmDetail'>): ReactNode => {
   const query = useLocation(route.params.locationId)

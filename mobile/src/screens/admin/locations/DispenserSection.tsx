@@ -13,9 +13,9 @@ import { t } from '@/lang/i18n'
 import type { DispenserDetail } from '@/services/generated'
 import * as LocationService from '@/services/LocationService'
 import { layout, size, spacing } from '@/theme/layout'
-import { suggestArmLabel } from '@/utils/equipment'
 
 import ActivePill from './ActivePill'
+import { suggestArmLabel } from './equipment'
 import NameSheet from './NameSheet'
 
 interface DispenserSectionProps {
@@ -76,6 +76,7 @@ const DispenserSection = ({ dispenser: { id, locationId, label, arms } }: Dispen
         <NameSheet
           title={addArmTitle}
           initialLabel={suggestArmLabel(arms)}
+          siblings={arms}
           sendRequest={(body) => LocationService.createArm(id, body)}
           onClose={() => setOpenSheet(null)}
         />

@@ -12,9 +12,9 @@ import StateView from '@/components/StateView'
 import { t } from '@/lang/i18n'
 import type { LocationDetail } from '@/services/generated'
 import * as LocationService from '@/services/LocationService'
-import { listArms, suggestDispenserLabel } from '@/utils/equipment'
 
 import DispenserSection from './DispenserSection'
+import { listArms, suggestDispenserLabel } from './equipment'
 import NameSheet from './NameSheet'
 import PriceCard from './PriceCard'
 import PrintArmsButton from './PrintArmsButton'
@@ -88,6 +88,7 @@ const LocationDetails = ({ location, onRefresh }: LocationDetailsProps): ReactNo
         <NameSheet
           title={t('locations.dispenser.add')}
           initialLabel={suggestDispenserLabel(location.dispensers)}
+          siblings={location.dispensers}
           sendRequest={(body) => LocationService.createDispenser(location.id, body)}
           onClose={() => setIsAddingDispenser(false)}
         />

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { getCalendars } from 'expo-localization'
 import type { ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
-import * as z from 'zod'
 
 import Button from '@/components/Button'
 import FormAmountField from '@/components/FormAmountField'
@@ -14,27 +13,14 @@ import { useCurrency } from '@/hooks/useSession'
 import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { LocationCreate, LocationDetail } from '@/services/generated'
-import { zLocationCreate } from '@/services/generated/zod.gen'
 import * as LocationService from '@/services/LocationService'
 import { requestConfirmation } from '@/stores/confirmationStore'
-import { buildAmountSchema, buildTextSchema } from '@/utils/fieldSchemas'
-import { type Currency, formatMoney } from '@/utils/money'
-import { findTimeZone } from '@/utils/timeZones'
+import { formatMoney } from '@/utils/money'
 import { showToast } from '@/utils/toast'
 
+import { buildLocationFormSchema } from './locationFormSchema'
 import TimeZoneField from './TimeZoneField'
-
-const buildFormSchema = (currency: Currency): z.ZodType<LocationCreate, Record<keyof LocationCreate, string>> =>
-  z.object({
-    name: buildTextSchema(zLocationCreate.shape.name, t('locations.nameRequired')),
-    code: z
-      .string()
-      .trim()
-      .toUpperCase()
-      .refine((code) => zLocationCreate.shape.code.safeParse(code).success, t('locations.form.codeInvalid')),
-    timeZone: z.string().min(1, t('locations.timeZone.required')),
-    pricePerKgMinor: buildAmountSchema(currency, { isOptional: true }).transform((amountMinor) => amountMinor || null),
-  })
+import { findTimeZone } from './timeZones'
 
 const getPhoneTimeZone = (): string | undefined => findTimeZone(getCalendars()[0].timeZone ?? '')?.name
 
@@ -46,7 +32,7 @@ interface LocationFormProps {
 const LocationForm = ({ location }: LocationFormProps): ReactNode => {
   const navigation = useNavigation()
   const currency = useCurrency()
-  const form = useZodForm(buildFormSchema(currency), {
+  const form = useZodForm(buildLocationFormSchema(currency), {
     name: location?.name ?? '',
     code: location?.code ?? '',
     timeZone: location?.timeZone ?? getPhoneTimeZone() ?? '',

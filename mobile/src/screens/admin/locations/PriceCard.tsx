@@ -38,7 +38,7 @@ const PriceCard = ({ location: { id, timeZone, currentPrice, scheduledPrices } }
   return currentPrice ? (
     <AmountCard
       label={t('locations.price.label')}
-      amountText={formatMoney(currentPrice.pricePerKgMinor, currency)}
+      amount={currentPrice.pricePerKgMinor}
       caption={t('locations.price.since', { time: formatDateTime(currentPrice.effectiveFrom, timeZone) })}
       action={{
         label: t('locations.price.change'),
@@ -51,7 +51,7 @@ const PriceCard = ({ location: { id, timeZone, currentPrice, scheduledPrices } }
   ) : (
     <AmountCard
       label={t('locations.price.label')}
-      amountText={t('locations.price.notSet')}
+      amount={t('locations.price.notSet')}
       amountColor="warning"
       caption={t('locations.price.notSetNotice')}
     >

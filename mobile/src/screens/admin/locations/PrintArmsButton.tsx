@@ -3,8 +3,9 @@ import type { ReactNode } from 'react'
 import Button, { type ButtonProps } from '@/components/Button'
 import { useShareAction } from '@/hooks/useShareAction'
 import type { LocationDetail } from '@/services/generated'
-import type { LocationArm } from '@/utils/equipment'
 import { buildLabelSheet } from '@/utils/labelSheet'
+
+import type { LocationArm } from './equipment'
 
 interface PrintArmsButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   location: LocationDetail

@@ -4,8 +4,8 @@ import PickerField from '@/components/PickerField'
 import Sheet from '@/components/Sheet'
 import { t } from '@/lang/i18n'
 import { joinDetails } from '@/utils/text'
-import { findTimeZone } from '@/utils/timeZones'
 
+import { findTimeZone } from './timeZones'
 import TimeZoneSearch from './TimeZoneSearch'
 
 interface TimeZoneFieldProps {

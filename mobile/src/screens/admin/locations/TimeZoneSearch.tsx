@@ -7,7 +7,8 @@ import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { spacing } from '@/theme/layout'
 import { joinDetails } from '@/utils/text'
-import { findTimeZone, searchTimeZones } from '@/utils/timeZones'
+
+import { findTimeZone, searchTimeZones } from './timeZones'
 
 const MAX_RESULT_COUNT = 30
 

@@ -5,7 +5,8 @@ import { t } from '@/lang/i18n'
 import type { PriceCreate } from '@/services/generated'
 import { buildAmountSchema } from '@/utils/fieldSchemas'
 import type { Currency } from '@/utils/money'
-import { parseZonedTime } from '@/utils/timeZones'
+
+import { parseZonedTime } from './timeZones'
 
 /** `date` and `time` are in the location's time zone, and apply only if `isScheduled`. */
 export interface PriceStart {

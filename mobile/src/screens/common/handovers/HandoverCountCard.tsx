@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 
+import AmountCard from '@/components/AmountCard'
 import Banner from '@/components/Banner'
 import DetailRow from '@/components/DetailRow'
 import Divider from '@/components/Divider'
-import AmountCard from '@/components/handovers/AmountCard'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { CashHandoverSummary } from '@/services/generated'
@@ -24,7 +24,7 @@ const HandoverCountCard = ({ handover }: HandoverCountCardProps): ReactNode => {
   return (
     <AmountCard
       label={t('handovers.receivedFrom', { name: handover.fillerName })}
-      amountMinor={calculateReceivedMinor(handover)}
+      amount={calculateReceivedMinor(handover)}
       caption={formatDateTime(handover.at, handover.timeZone)}
     >
       <Banner

@@ -6,7 +6,7 @@ import DetailRow from '@/components/DetailRow'
 import Divider from '@/components/Divider'
 import SalesTotals from '@/components/handovers/SalesTotals'
 import PagedList from '@/components/PagedList'
-import QueryView from '@/components/QueryView'
+import QueryPlaceholder from '@/components/QueryPlaceholder'
 import ReceiptRow from '@/components/receipts/ReceiptRow'
 import Screen from '@/components/Screen'
 import SectionTitle from '@/components/SectionTitle'
@@ -29,7 +29,6 @@ const HandoverDetailScreen = ({ route }: StackScreenProps<'HandoverDetail'>): Re
   return (
     <Screen title={t('handovers.title')} subtitle={handover?.locationName}>
       {handover ? (
-        // Outside `QueryView`, because the list has an offline banner of its own.
         <PagedList
           query={receiptsQuery}
           errorTitle={t('receipts.history.loadError')}
@@ -59,9 +58,7 @@ const HandoverDetailScreen = ({ route }: StackScreenProps<'HandoverDetail'>): Re
           renderRow={(receipt) => <ReceiptRow receipt={receipt} />}
         />
       ) : (
-        <QueryView query={handoverQuery} errorTitle={t('handovers.loadError')}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={handoverQuery} errorTitle={t('handovers.loadError')} />
       )}
     </Screen>
   )

@@ -3,35 +3,32 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
-import Banner from '@/components/Banner'
-import Button from '@/components/Button'
+import IdempotentSubmitButton from '@/components/IdempotentSubmitButton'
 import OptionRow from '@/components/OptionRow'
-import ReceiptSummaryLines from '@/components/receipts/ReceiptSummaryLines'
+import ReceiptRow from '@/components/receipts/ReceiptRow'
 import RowGroup from '@/components/RowGroup'
 import ScrollContent from '@/components/ScrollContent'
 import Text from '@/components/Text'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useVoidFill } from '@/hooks/useReceipts'
-import { useCurrency } from '@/hooks/useSession'
+import { useIdempotentForm } from '@/hooks/useIdempotentForm'
+import { useCurrency, useCurrentUser } from '@/hooks/useSession'
 import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { CorrectionOptions, ReceiptDetail } from '@/services/generated'
-import { type Confirmation, requestConfirmation } from '@/stores/confirmationStore'
 import { layout } from '@/theme/layout'
-import { buildCorrectionConfirmation, buildCorrectionSchema, previewAmountMinor } from '@/utils/fillCorrection'
 import { formatAmount, formatMoney } from '@/utils/money'
 
 import CorrectionReasonFields from './CorrectionReasonFields'
+import { listPresetReasons } from './correctionReasons'
+import {
+  buildCorrectionConfirmation,
+  buildCorrectionSchema,
+  type CorrectionMode,
+  previewAmountMinor,
+} from './fillCorrection'
 import ReplacementFields from './ReplacementFields'
+import { useVoidFill } from './useVoidFill'
 
-const MODES = ['replace', 'void'] as const
-
-const UNCONFIRMED_EXIT: Confirmation = {
-  title: t('receipts.correction.leaveTitle'),
-  message: t('receipts.correction.leaveMessage'),
-  confirmLabel: t('fill.unconfirmed.leave'),
-  cancelLabel: t('fill.unconfirmed.stay'),
-}
+const MODES: CorrectionMode[] = ['replace', 'void']
 
 interface CorrectionFormProps {
   receipt: ReceiptDetail
@@ -40,6 +37,7 @@ interface CorrectionFormProps {
 
 const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode => {
   const currency = useCurrency()
+  const canChangePrice = useCurrentUser().role === 'admin'
   const context = { receipt, options, currency }
   const form = useZodForm(buildCorrectionSchema(context), {
     mode: 'replace',
@@ -48,27 +46,32 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
     paymentType: receipt.paymentType,
     reason: '',
   })
-  const { control, formState } = form
+  const { control } = form
   const [mode, quantityKg, pricePerKgMinor] = useWatch({ control, name: ['mode', 'quantityKg', 'pricePerKgMinor'] })
   const amountMinor = mode === 'replace' ? previewAmountMinor({ quantityKg, pricePerKgMinor }, context) : null
-  const { submit, isPending, isUnconfirmed } = useVoidFill(receipt.id)
-  const isLocked = isPending || isUnconfirmed
-  useLeaveGuard(formState.isDirty, isLocked ? UNCONFIRMED_EXIT : undefined)
-
-  const submitForm = form.handleSubmit(async (correction) => {
-    if (isUnconfirmed || (await requestConfirmation(buildCorrectionConfirmation(correction, context)))) {
-      submit(correction, {
-        onError: (error) => showSubmitError(form, error, { quantity_exceeds_capacity: 'quantityKg' }),
-      })
-    }
+  const presetReasons = listPresetReasons(mode, canChangePrice)
+  const submission = useIdempotentForm({
+    form,
+    mutation: useVoidFill(receipt.id),
+    leaveMessage: t('receipts.correction.leaveMessage'),
+    buildConfirmation: (correction) => buildCorrectionConfirmation(correction, context),
+    onRefusal: (error) => showSubmitError(form, error, { quantity_exceeds_capacity: 'quantityKg' }),
   })
+  const { isLocked } = submission
+
+  // A preset reason of the other mode would be printed on the void receipt. A typed reason is kept.
+  const selectMode = (newMode: CorrectionMode): void => {
+    if (newMode !== mode && presetReasons.includes(form.getValues('reason'))) {
+      form.setValue('reason', '')
+    }
+    form.setValue('mode', newMode)
+  }
 
   return (
     <ScrollContent
       footer={
         <>
-          {isUnconfirmed && <Banner tone="warning" text={t('receipts.correction.unconfirmed')} isAnnounced />}
-          {amountMinor !== null && (
+          {amountMinor !== null && !submission.isUnconfirmed && (
             <View accessible style={layout.row}>
               <Text color="textMuted" style={layout.fill}>
                 {t('receipts.correction.newAmount')}
@@ -76,17 +79,16 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
               <Text variant="title">{formatMoney(amountMinor, currency)}</Text>
             </View>
           )}
-          <Button
+          <IdempotentSubmitButton
             variant={mode === 'void' ? 'destructive' : 'primary'}
-            label={t(isUnconfirmed ? 'common.tryAgain' : `receipts.correction.modes.${mode}.submit`)}
-            isBusy={isPending}
-            onPress={submitForm}
+            label={t(`receipts.correction.modes.${mode}.submit`)}
+            submission={submission}
           />
         </>
       }
     >
       <RowGroup>
-        <ReceiptSummaryLines receipt={receipt} />
+        <ReceiptRow receipt={receipt} opensReceipt={false} />
       </RowGroup>
       {MODES.map((value) => (
         <OptionRow
@@ -95,13 +97,19 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
           description={t(`receipts.correction.modes.${value}.description`)}
           isSelected={value === mode}
           disabled={isLocked && value !== mode}
-          onPress={() => form.setValue('mode', value)}
+          onPress={() => selectMode(value)}
         />
       ))}
       {mode === 'replace' && (
-        <ReplacementFields control={control} context={context} amountMinor={amountMinor} isLocked={isLocked} />
+        <ReplacementFields
+          control={control}
+          context={context}
+          amountMinor={amountMinor}
+          canChangePrice={canChangePrice}
+          isLocked={isLocked}
+        />
       )}
-      <CorrectionReasonFields control={control} mode={mode} isLocked={isLocked} />
+      <CorrectionReasonFields control={control} presetReasons={presetReasons} isLocked={isLocked} />
     </ScrollContent>
   )
 }

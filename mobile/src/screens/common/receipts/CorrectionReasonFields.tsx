@@ -6,20 +6,16 @@ import ChipRow from '@/components/ChipRow'
 import FormTextField from '@/components/FormTextField'
 import SectionTitle from '@/components/SectionTitle'
 import { t } from '@/lang/i18n'
-import type { Correction, CorrectionInput } from '@/utils/fillCorrection'
 
-const COMMON_REASONS = {
-  replace: [t('receipts.correction.reasons.quantity'), t('receipts.correction.reasons.payment')],
-  void: [t('receipts.correction.reasons.noGas'), t('receipts.correction.reasons.duplicate')],
-}
+import type { Correction, CorrectionInput } from './fillCorrection'
 
 interface CorrectionReasonFieldsProps {
   control: Control<CorrectionInput, unknown, Correction>
-  mode: CorrectionInput['mode']
+  presetReasons: string[]
   isLocked: boolean
 }
 
-const CorrectionReasonFields = ({ control, mode, isLocked }: CorrectionReasonFieldsProps): ReactNode => {
+const CorrectionReasonFields = ({ control, presetReasons, isLocked }: CorrectionReasonFieldsProps): ReactNode => {
   const { field } = useController({ control, name: 'reason' })
 
   return (
@@ -27,7 +23,7 @@ const CorrectionReasonFields = ({ control, mode, isLocked }: CorrectionReasonFie
       <SectionTitle title={t('receipts.correction.reasonTitle')} />
       {!isLocked && (
         <ChipRow wraps>
-          {COMMON_REASONS[mode].map((reason) => (
+          {presetReasons.map((reason) => (
             <Chip
               key={reason}
               label={reason}

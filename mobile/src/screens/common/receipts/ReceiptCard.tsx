@@ -14,8 +14,8 @@ import type { ReceiptDetail } from '@/services/generated'
 import { layout, spacing } from '@/theme/layout'
 import { formatDateTime } from '@/utils/dates'
 import { formatMoney } from '@/utils/money'
-import { buildReceiptSections } from '@/utils/receiptDetails'
 
+import { buildReceiptSections } from './receiptDetails'
 import ReceiptStatusPill from './ReceiptStatusPill'
 
 interface ReceiptCardProps {

@@ -4,22 +4,28 @@ import Button from '@/components/Button'
 import OptionRow from '@/components/OptionRow'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
 import type { ReceiptFilters } from '@/hooks/useReceipts'
+import { useCurrentUser } from '@/hooks/useSession'
 import { shareApiFile, useShareAction } from '@/hooks/useShareAction'
 import { t } from '@/lang/i18n'
 import type { ExportReceiptsData } from '@/services/generated'
-import { type DateRange, formatDateRange, getToday } from '@/utils/dates'
-import { listExportPeriods } from '@/utils/exportPeriods'
+import { type DateRange, formatDateRange } from '@/utils/dates'
+import { getBusinessDate } from '@/utils/reportPeriods'
+
+import { listExportPeriods } from './exportPeriods'
 
 interface ReceiptExportSheetProps {
   filters: ReceiptFilters
   filterRange: DateRange | undefined
-  timeZone: string | undefined
   onClose: () => void
 }
 
-const ReceiptExportSheet = ({ filters, filterRange, timeZone, onClose }: ReceiptExportSheetProps): ReactNode => {
-  const periods = listExportPeriods(getToday(timeZone), filterRange)
+const ReceiptExportSheet = ({ filters, filterRange, onClose }: ReceiptExportSheetProps): ReactNode => {
+  const { locations } = useCurrentUser()
+  const exportedLocations = locations.filter(({ id }) => !filters.locationId || id === filters.locationId)
+  const timeZones = exportedLocations.map(({ timeZone }) => timeZone)
+  const periods = listExportPeriods(getBusinessDate(useCurrentTime(), timeZones), filterRange)
   const [selectedPeriod, setSelectedPeriod] = useState(periods[0])
 
   const exportAction = useShareAction(async (sharing) => {

@@ -6,9 +6,9 @@ import { useShareAction } from '@/hooks/useShareAction'
 import { t } from '@/lang/i18n'
 import type { ReceiptDetail } from '@/services/generated'
 import { spacing } from '@/theme/layout'
-import { buildReceiptHtml } from '@/utils/receiptHtml'
-import { buildReceiptText } from '@/utils/receiptText'
 
+import { buildReceiptHtml } from './receiptHtml'
+import { buildReceiptText } from './receiptText'
 import ShareTile from './ShareTile'
 
 interface ReceiptShareActionsProps {

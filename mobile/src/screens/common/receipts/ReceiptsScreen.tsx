@@ -26,7 +26,7 @@ const PAYMENT_OPTIONS = zPaymentType.options.map((value) => ({ value, label: t(`
 
 /** An Admin filters by location; station staff see their active location. The server limits a Filler to their own. */
 const ReceiptsScreen = ({ navigation, route }: HomeScreenProps<'Receipts'>): ReactNode => {
-  const { role, locations } = useCurrentUser()
+  const isAdmin = useCurrentUser().role === 'admin'
   const activeLocation = useSessionStore(getActiveLocation)
   const search = useSearchText()
   const [range, setRange] = useState<DateRange>()
@@ -34,7 +34,6 @@ const ReceiptsScreen = ({ navigation, route }: HomeScreenProps<'Receipts'>): Rea
   const [filterLocationId, setFilterLocationId] = useState<string>()
   const [isExportOpen, setIsExportOpen] = useState(false)
 
-  const isAdmin = role === 'admin'
   const voided = route.params?.voided
   const locationId = isAdmin ? filterLocationId : activeLocation?.id
   const filters = { q: search.q, locationId, paymentType, voided, ...range }
@@ -84,12 +83,7 @@ const ReceiptsScreen = ({ navigation, route }: HomeScreenProps<'Receipts'>): Rea
         renderRow={(receipt) => <ReceiptRow receipt={receipt} isGroupedByDay />}
       />
       {isExportOpen && (
-        <ReceiptExportSheet
-          filters={filters}
-          filterRange={range}
-          timeZone={locations.find(({ id }) => id === locationId)?.timeZone}
-          onClose={() => setIsExportOpen(false)}
-        />
+        <ReceiptExportSheet filters={filters} filterRange={range} onClose={() => setIsExportOpen(false)} />
       )}
     </Screen>
   )

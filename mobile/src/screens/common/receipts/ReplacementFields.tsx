@@ -6,32 +6,43 @@ import FormTextField from '@/components/FormTextField'
 import OptionSheet from '@/components/OptionSheet'
 import PickerField from '@/components/PickerField'
 import SectionTitle from '@/components/SectionTitle'
-import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
+import { buildPaymentOption, buildPaymentOptions } from '@/utils/paymentOptions'
+import { formatKilograms } from '@/utils/quantity'
+
 import {
   type Correction,
   type CorrectionContext,
   type CorrectionInput,
+  describePastPayment,
   getCorrectionAccount,
-} from '@/utils/fillCorrection'
-import { buildPaymentOption, buildPaymentOptions } from '@/utils/paymentOptions'
-import { formatKilograms } from '@/utils/quantity'
+} from './fillCorrection'
 
 interface ReplacementFieldsProps {
   control: Control<CorrectionInput, unknown, Correction>
   context: CorrectionContext
   amountMinor: number | null
+  canChangePrice: boolean
   isLocked: boolean
 }
 
-const ReplacementFields = ({ control, context, amountMinor, isLocked }: ReplacementFieldsProps): ReactNode => {
+const ReplacementFields = ({
+  control,
+  context,
+  amountMinor,
+  canChangePrice,
+  isLocked,
+}: ReplacementFieldsProps): ReactNode => {
   const { options, currency } = context
-  const { role } = useCurrentUser()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   // The quantity field shows "Nothing has changed", which another payment type resolves.
   const payment = useController({ control, name: 'paymentType', rules: { deps: 'quantityKg' } })
   const paymentContext = { account: getCorrectionAccount(options), amountMinor, currency }
   const selectedOption = buildPaymentOption(payment.field.value, paymentContext)
+  const paymentOptions = buildPaymentOptions(paymentContext).map((option) => ({
+    ...option,
+    description: describePastPayment(option, options),
+  }))
 
   return (
     <>
@@ -47,7 +58,7 @@ const ReplacementFields = ({ control, context, amountMinor, isLocked }: Replacem
         selectTextOnFocus
         editable={!isLocked}
       />
-      {role === 'admin' && (
+      {canChangePrice && (
         <FormAmountField
           control={control}
           name="pricePerKgMinor"
@@ -59,14 +70,14 @@ const ReplacementFields = ({ control, context, amountMinor, isLocked }: Replacem
       <PickerField
         label={t('receipts.fields.payment')}
         valueText={selectedOption.label}
-        helperText={selectedOption.value === 'cash' ? undefined : selectedOption.description}
+        helperText={describePastPayment(selectedOption, options)}
         errorText={selectedOption.disabled ? selectedOption.description : undefined}
         onPress={() => setIsSheetOpen(!isLocked)}
       />
       {isSheetOpen && (
         <OptionSheet
           title={t('receipts.correction.paymentTitle')}
-          options={buildPaymentOptions(paymentContext)}
+          options={paymentOptions}
           selectedValue={selectedOption.value}
           onSelect={payment.field.onChange}
           onClose={() => setIsSheetOpen(false)}

@@ -1,18 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
-import type { ReceiptDetail, Role } from '@/services/generated'
-
-import { fakeApi, fillField, openTab, pressButton, renderApp } from '../../../support/renderApp'
-
-const correctionOptions = { maxQuantityKg: '15.400', accountKind: null, accountName: null, availableMinor: null }
-
-const openReceipt = async (role: Role, values: Partial<ReceiptDetail> = {}) => {
-  const receipt = fakeApi.addReceipt(values)
-  const { device } = await renderApp({ role })
-  await openTab(/Receipts/)
-  await pressButton(new RegExp(receipt.receiptNo))
-  return { receipt, device }
-}
+import { openReceipt } from '../../../support/recordScreens'
+import { pressButton } from '../../../support/renderApp'
 
 it('names the shared image after the receipt', async () => {
   const { receipt, device } = await openReceipt('filler')
@@ -31,39 +20,4 @@ it('reports a failure to print', async () => {
   await pressButton('Print')
 
   expect(await screen.findByText(/Couldn’t share or print/)).toBeOnTheScreen()
-})
-
-it('offers an In-charge no price correction', async () => {
-  await openReceipt('incharge', { correctionOptions })
-
-  await pressButton('Correct fill')
-
-  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('10.5')
-  expect(screen.queryByLabelText('Price per kg')).toBeNull()
-})
-
-it('asks before an edited correction is discarded', async () => {
-  await openReceipt('incharge', { correctionOptions })
-  await pressButton('Correct fill')
-  await fillField('Quantity', '4')
-  await screen.findByText('₦2,000.00')
-
-  await pressButton('Back')
-
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
-})
-
-it('shows the void receipt after its correction is saved', async () => {
-  const { receipt } = await openReceipt('incharge', { correctionOptions })
-  await pressButton('Correct fill')
-  fireEvent.press(await screen.findByRole('radio', { name: /Void only/ }))
-  await pressButton('No gas delivered')
-  await pressButton('Void receipt')
-  const dialog = within(await screen.findByLabelText(`Void ${receipt.receiptNo}?`))
-  Object.assign(receipt, { voidedAt: receipt.at, voidedByName: 'Idris Bello', correctionOptions: null })
-  fakeApi.stubRoute('POST', `/fills/${receipt.id}/void`, { body: { voidedFill: receipt, replacementFill: null } })
-
-  fireEvent.press(dialog.getByRole('button', { name: 'Void receipt' }))
-
-  expect(await screen.findByText('VOID - not a valid receipt')).toBeOnTheScreen()
 })
