@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlmodel import func, select
 
@@ -28,3 +30,16 @@ async def test_pool_replaces_a_connection_that_the_server_closed(engine, factory
         await session.exec(select(func.pg_terminate_backend(closed_pid, TERMINATION_TIMEOUT_MS)))
 
     assert await get_backend_pid(engine) != closed_pid
+
+
+async def test_new_caller_does_not_overtake_a_waiting_one(settings):
+    engine = create_engine(settings, pool_size=1)
+    connection = await engine.connect()
+    waiting_task = asyncio.create_task(get_backend_pid(engine))
+    await connection.scalar(select(1))
+
+    await connection.close()
+    await get_backend_pid(engine)
+
+    assert waiting_task.done()
+    await engine.dispose()

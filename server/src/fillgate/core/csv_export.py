@@ -20,7 +20,7 @@ CHUNK_CHARACTER_COUNT = 64 * 1024
 # Without it, Excel decodes the file in the system code page.
 BYTE_ORDER_MARK = "\ufeff"
 # Excel also starts a cell after a semicolon in locales that have a decimal comma.
-FORMULA_START_PATTERN = re.compile(r'(^|;)(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])')
+FORMULA_START_PATTERN = re.compile(r'(?<![^;])(?=[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20])')
 CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": {"schema": {"type": "string"}}}}}
 
 CsvCell = str | int | Decimal | None
@@ -71,12 +71,12 @@ def convert_to_major_units(amount_minor: int, currency_exponent: int) -> Decimal
 
 def format_local_time(instant: datetime, time_zone: str) -> str:
     """Return `instant` in `time_zone`, in a format that spreadsheet programs parse as a date and time."""
-    return f"{instant.astimezone(ZoneInfo(time_zone)):%Y-%m-%d %H:%M:%S}"
+    return instant.astimezone(ZoneInfo(time_zone)).replace(tzinfo=None).isoformat(" ", "seconds")
 
 
 def escape_formula(cell: CsvCell) -> CsvCell:
     """Insert an apostrophe before text that would be evaluated. A number is unchanged, also when negative."""
-    return FORMULA_START_PATTERN.sub(r"\1'", cell) if isinstance(cell, str) else cell
+    return FORMULA_START_PATTERN.sub("'", cell) if isinstance(cell, str) else cell
 
 
 async def encode_rows(header: Sequence[str], rows: AsyncIterable[CsvRow]) -> AsyncIterator[str]:

@@ -2,20 +2,20 @@
 
 from collections.abc import AsyncIterator, Mapping
 from functools import cache
-from selectors import EVENT_READ, DefaultSelector
 from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
 from psycopg.errors import IntegrityError as DriverIntegrityError
-from sqlalchemy import URL, AdaptedConnection, Integer, bindparam, event, literal_column, make_url
-from sqlalchemy.exc import DisconnectionError, IntegrityError
+from sqlalchemy import URL, Integer, bindparam, event, literal_column, make_url
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from fillgate.core.errors import ApiError, NotFoundError
+from fillgate.core.pool import FairPool, reject_closed_connection
 from fillgate.core.settings import DatabaseSettings
 from fillgate.core.tables import Table
 
@@ -35,10 +35,12 @@ def create_engine(settings: DatabaseSettings, *, pool_size: int = 10, **options:
     engine = create_async_engine(
         build_driver_url(settings),
         hide_parameters=True,
+        poolclass=FairPool,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=10,
-        connect_args={"connect_timeout": 3},
+        # Seconds and milliseconds. Without the latter, TCP retransmits to an unreachable host for minutes.
+        connect_args={"connect_timeout": 3, "tcp_user_timeout": 5000},
         **options,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
@@ -51,17 +53,6 @@ def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
     At READ COMMITTED each statement has its own snapshot, so a read gains nothing from a transaction.
     """
     return create_engine(settings, pool_size=5, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
-
-
-def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
-    """Make the pool replace a connection that PostgreSQL has closed, without the round trip of `pool_pre_ping`.
-
-    The socket of an idle connection becomes readable when the server closes it.
-    """
-    with DefaultSelector() as selector:
-        selector.register(connection.driver_connection, EVENT_READ)
-        if selector.select(timeout=0):
-            raise DisconnectionError("PostgreSQL closed the idle connection")
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

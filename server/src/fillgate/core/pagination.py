@@ -60,12 +60,15 @@ async def fetch_page(
     # One extra row shows whether a next page exists.
     result = await session.exec(statement.limit(query.limit + 1))
     rows = [(value,) for value in result] if isinstance(statement, SelectOfScalar) else list(result)
-    next_cursor = encode_cursor(rows[query.limit - 1][0], sort_field) if len(rows) > query.limit else None
+    next_cursor = None
+    if len(rows) > query.limit:
+        last_row = rows[query.limit - 1][0]
+        next_cursor = encode_cursor(getattr(last_row, sort_field), last_row.id)
     return Page(items=[build_item(*row) for row in rows[: query.limit]], next_cursor=next_cursor)
 
 
-def encode_cursor(row: Table, sort_field: str) -> str:
-    return urlsafe_b64encode(to_json([getattr(row, sort_field), row.id])).decode()
+def encode_cursor(sort_value: object, row_id: UUID) -> str:
+    return urlsafe_b64encode(to_json([sort_value, row_id])).decode()
 
 
 def decode_cursor(cursor: str, sort_type: object) -> tuple[object, UUID]:

@@ -21,6 +21,8 @@ class ResponseSchema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
+        # Looking up an alias on a row raises an AttributeError for each field, which is slow.
+        validate_by_alias=False,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )

@@ -76,7 +76,7 @@ class Broadcaster:
             if channel == ACCESS_CHANNEL:
                 self._broadcast_access_change(UUID(payload.decode()))
             else:
-                self._broadcast_event(Event.model_validate_json(payload))
+                self._broadcast_event(Event.model_validate_json(payload, by_alias=True))
         except ValueError:
             # During an upgrade, a newer process can publish a topic that this one does not define.
             logger.warning("invalid message ignored on channel=%s", channel)

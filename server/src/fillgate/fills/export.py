@@ -1,8 +1,10 @@
 """Receipts as a CSV download."""
 
 from functools import partial
+from typing import Any
 
 from fastapi import Request
+from sqlalchemy import Row
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.actor import Actor
@@ -16,8 +18,7 @@ from fillgate.core.csv_export import (
 )
 from fillgate.core.pagination import Page, PageQuery
 from fillgate.core.settings import Settings
-from fillgate.fills.history import build_fill_filter, search_fills
-from fillgate.fills.models import Fill
+from fillgate.fills.history import build_fill_filter, bundle_fill_columns, search_fills
 from fillgate.fills.schemas import ReceiptExportQuery
 
 HEADER = (
@@ -37,6 +38,25 @@ HEADER = (
     "Status",
     "Void reason",
 )
+COLUMNS = bundle_fill_columns(
+    "id",
+    "receipt_no",
+    "at",
+    "time_zone",
+    "location_name",
+    "reg_number",
+    "dispenser_label",
+    "arm_label",
+    "quantity_kg",
+    "price_per_kg_minor",
+    "amount_minor",
+    "currency",
+    "payment_type",
+    "account_name",
+    "filler_name",
+    "voided_at",
+    "void_reason",
+)
 
 
 def export_receipts(request: Request, settings: Settings, actor: Actor, query: ReceiptExportQuery) -> CsvResponse:
@@ -45,13 +65,13 @@ def export_receipts(request: Request, settings: Settings, actor: Actor, query: R
     build_item = partial(build_csv_row, currency_exponent=settings.currency_exponent)
 
     async def fetch_batch(session: AsyncSession, page_query: PageQuery) -> Page[CsvRow]:
-        return await search_fills(session, condition, query.q, page_query, build_item=build_item)
+        return await search_fills(session, condition, query.q, page_query, columns=COLUMNS, build_item=build_item)
 
     filename = f"receipts-{query.start_date}-to-{query.end_date}.csv"
     return build_csv_response(filename, HEADER, stream_items(request, fetch_batch))
 
 
-def build_csv_row(fill: Fill, currency_exponent: int) -> CsvRow:
+def build_csv_row(fill: Row[Any], currency_exponent: int) -> CsvRow:
     return (
         fill.receipt_no,
         format_local_time(fill.at, fill.time_zone),

@@ -3,9 +3,11 @@
 import re
 from collections.abc import Callable
 from datetime import UTC, datetime, time, timedelta
+from typing import Any
 
-from sqlalchemy import ColumnElement, Text, literal, null, tuple_
+from sqlalchemy import ColumnElement, Row, Text, literal, null, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Bundle
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,9 +26,19 @@ SEARCH_WINDOW_ROW_COUNT = 2000
 MIN_COMMON_MATCH_COUNT = 3
 
 
+def bundle_fill_columns(*field_names: str) -> Bundle[Any]:
+    """Select `field_names`, which must include `id` and `at`, as a plain row. It loads faster than a `Fill`."""
+    return Bundle("fill", *(getattr(Fill, field_name) for field_name in field_names))
+
+
+SUMMARY_COLUMNS = bundle_fill_columns(*ReceiptSummary.model_fields)
+
+
 async def list_receipts(session: AsyncSession, actor: Actor, query: ReceiptListQuery) -> Page[ReceiptSummary]:
     condition = build_fill_filter(actor, query)
-    return await search_fills(session, condition, query.q, query, build_item=ReceiptSummary.model_validate)
+    return await search_fills(
+        session, condition, query.q, query, columns=SUMMARY_COLUMNS, build_item=ReceiptSummary.model_validate
+    )
 
 
 def build_fill_filter(actor: Actor, filters: ReceiptFilters) -> ColumnElement[bool]:
@@ -60,7 +72,8 @@ async def search_fills(
     search_text: str,
     query: PageQuery,
     *,
-    build_item: Callable[[Fill], ItemT],
+    columns: Bundle[Any],
+    build_item: Callable[[Row[Any]], ItemT],
 ) -> Page[ItemT]:
     """Return a page of the fills that meet `condition` and have `search_text` in a receipt or registration number.
 
@@ -70,7 +83,7 @@ async def search_fills(
     """
 
     async def fetch_fills(page_condition: ColumnElement[bool]) -> Page[ItemT]:
-        statement = select(Fill).where(page_condition)
+        statement = select(columns).where(page_condition)
         return await fetch_page(
             session, statement, query, table=Fill, sort_field="at", descending=True, build_item=build_item
         )

@@ -36,7 +36,8 @@ def copy_scaled_pixels(source: Image.Image) -> Image.Image:
     if source.mode == "I;16":
         # `convert` clips 16-bit values instead of scaling them.
         source = source.point(lambda value: value / 256).convert("L")
-    source.thumbnail(MAX_IMAGE_SIZE)
+    # A JPEG is decoded at the smallest scale that still covers the target, which saves most of its memory.
+    source.thumbnail(MAX_IMAGE_SIZE, reducing_gap=1)
     pixels = source.convert("RGBA")
     image = Image.new("RGB", pixels.size, "white")
     image.paste(pixels, mask=pixels)

@@ -24,7 +24,7 @@ MAX_PHOTO_BYTES = 5 * 1024 * 1024
 MAX_PHOTO_REQUEST_BYTES = 6 * 1024 * 1024
 
 # A decoded image of 25 megapixels takes 100 MB, so the worker count bounds the process's memory.
-IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def has_upload(session: AsyncSession, vehicle_id: UUID, upload_sha256: str) -> bool:
