@@ -3,10 +3,10 @@ import * as api from '@/services/generated'
 import { fakeTest as test } from '../support/fakeFixtures'
 import { confirmVehicle, submitQuantity } from '../support/fillSteps'
 import { expect } from '../support/fixtures'
-import { fillVehicleForm, takePhotos } from '../support/registration'
+import { fillVehicleForm, takePhotos } from '../support/registrationSteps'
 import { getSampleCode } from '../support/sampleCodes'
 import { generateTagPayload } from '../support/Station'
-import { openVehicleRow } from '../support/vehicleScreens'
+import { openVehicleRow } from '../support/vehicleSteps'
 
 test('a blank tag becomes a receipt on the fake', async ({ app }) => {
   const tagPayload = generateTagPayload()
