@@ -57,3 +57,10 @@ async def test_filler_reads_only_their_own_handovers(filler_client, factory, rec
     assert await list_ids(filler_client) == [own_handover["id"]]
     assert (await filler_client.get(f"/cash-handovers/{own_handover['id']}")).status_code == 200
     assert (await filler_client.get(f"/cash-handovers/{other_handover['id']}")).status_code == 403
+
+
+@pytest.mark.parametrize("since", ["0001-01-01T00:00+14:00", "9999-12-31T23:59-12:00"])
+async def test_time_outside_the_supported_range_is_a_field_error(admin_client, since):
+    response = await admin_client.get("/cash-handovers", params={"since": since})
+
+    assert list(response.json()["fieldErrors"]) == ["since"]

@@ -1,4 +1,5 @@
 import asyncio
+from base64 import urlsafe_b64encode
 from datetime import timedelta
 from uuid import uuid4
 
@@ -95,6 +96,7 @@ async def test_slips_count_towards_the_expected_amount(factory, record_handover)
         ({"slipsMinor": 1}, "note"),
         ({"cashCountedMinor": -1}, "cashCountedMinor"),
         ({"countMarker": "invalid"}, "countMarker"),
+        ({"countMarker": urlsafe_b64encode(b'["0001-01-01T00:00+14:00",1]').decode()}, "countMarker"),
         ({"countMarker": "é"}, "countMarker"),
         ({"countMarker": "WzAsMV0=\x00"}, "countMarker"),
     ],

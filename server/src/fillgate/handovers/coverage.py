@@ -3,11 +3,12 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from typing import NamedTuple
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.core.errors import ValidationFailedError
+from fillgate.core.fields import Instant
 from fillgate.fills.models import Fill
 from fillgate.handovers.models import CashHandover
 
@@ -20,7 +21,7 @@ class CountMarker(NamedTuple):
     or if a fill with an earlier time committed after the count began.
     """
 
-    last_fill_at: AwareDatetime
+    last_fill_at: Instant
     original_fill_count: int
 
 

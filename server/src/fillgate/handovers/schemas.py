@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from fillgate.core.fields import AmountMinor, Kilograms, Reason
+from fillgate.core.fields import AmountMinor, Instant, Kilograms, Reason
 from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import RequestSchema, ResponseSchema
 
@@ -15,7 +15,7 @@ class PendingHandoverQuery(RequestSchema):
 
 class CashHandoverQuery(PageQuery, PendingHandoverQuery):
     short_only: bool = Field(default=False, description="Only handovers that are short after corrections")
-    since: AwareDatetime | None = None
+    since: Instant | None = None
 
 
 class CashHandoverCreate(RequestSchema):
