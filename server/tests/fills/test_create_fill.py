@@ -100,12 +100,16 @@ async def test_unknown_id_is_not_found(factory, filler_client, field):
     assert response.status_code == 404
 
 
-@pytest.mark.parametrize("quantity_kg", ["10.5", "10,5", " 10.500 ", 10.5])
+@pytest.mark.parametrize(
+    "quantity_kg", ["10.5", "10,5", " 10.500 ", 10.5, pytest.param("10.5" + "0" * 20_000, id="trailing_zeros")]
+)
 async def test_quantity_formats_give_the_same_amount(create_receipt, quantity_kg):
     assert (await create_receipt(quantity_kg=quantity_kg))["amountMinor"] == 525_000
 
 
-@pytest.mark.parametrize("quantity_kg", ["0", "-1", "1.0005", "1,2.3", "", "NaN", "1e9999999", "1e-9999999", True])
+@pytest.mark.parametrize(
+    "quantity_kg", ["0", "-1", "1.0005", "1,2.3", "1_5", "", "NaN", "1e9999999", "1e-9999999", True]
+)
 async def test_invalid_quantity_is_a_field_error(post_fill, quantity_kg):
     response = await post_fill(quantity_kg=quantity_kg)
 

@@ -8,6 +8,7 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, EmailStr, Field, PlainSerializer, StringConstraints
 
 MAX_AMOUNT_MINOR = 10**13
+QUANTITY_RESOLUTION_KG = Decimal("0.001")
 
 
 def normalize_text(value: object) -> object:
@@ -15,12 +16,26 @@ def normalize_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     text = unicodedata.normalize("NFC", " ".join(value.split()))
-    if any(unicodedata.category(character) in {"Cc", "Cs"} for character in text):
+    categories = {unicodedata.category(character) for character in text}
+    if categories & {"Cc", "Cs"}:
         raise ValueError("text must not contain control characters or unpaired surrogates")
-    return text
+    # Format characters, such as U+200B, are invisible: alone they would pass as a required name or reason.
+    return "" if categories <= {"Cf", "Zs"} else text
+
+
+def normalize_decimal_text(value: object) -> object:
+    """Accept a comma as the decimal mark. Refuse an underscore, which `Decimal` ignores: `1_5` would be 15."""
+    if not isinstance(value, str):
+        return value
+    if "_" in value:
+        raise ValueError("number must not contain an underscore")
+    return value.replace(",", ".")
 
 
 NormalizedText = BeforeValidator(normalize_text)
+NormalizedDecimal = BeforeValidator(normalize_decimal_text)
+# `decimal_places` ignores trailing zeros, so a valid value can still have another scale than its column.
+QuantizedKilograms = AfterValidator(lambda value: value.quantize(QUANTITY_RESOLUTION_KG))
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), NormalizedText]
 Reason = Annotated[str, StringConstraints(min_length=1, max_length=500), NormalizedText]

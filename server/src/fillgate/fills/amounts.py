@@ -3,11 +3,10 @@
 from decimal import ROUND_DOWN, ROUND_HALF_UP, Decimal
 
 from fillgate.core.errors import ValidationFailedError
-from fillgate.core.fields import MAX_AMOUNT_MINOR
+from fillgate.core.fields import MAX_AMOUNT_MINOR, QUANTITY_RESOLUTION_KG
 from fillgate.fills.errors import QuantityExceedsCapacityError
 
 MAX_CAPACITY_RATIO = Decimal("1.1")
-QUANTITY_RESOLUTION_KG = Decimal("0.001")
 
 
 def calculate_amount_minor(quantity_kg: Decimal, price_per_kg_minor: int) -> int:

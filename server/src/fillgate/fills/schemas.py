@@ -3,20 +3,22 @@ from decimal import Decimal
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, model_validator
+from pydantic import Field, model_validator
 
 from fillgate.accounts.models import AccountKind
-from fillgate.core.fields import Kilograms, PositiveAmountMinor, Reason, SearchText
+from fillgate.core.fields import (
+    Kilograms,
+    NormalizedDecimal,
+    PositiveAmountMinor,
+    QuantizedKilograms,
+    Reason,
+    SearchText,
+)
 from fillgate.core.pagination import PageQuery
 from fillgate.core.schemas import CalendarDate, RequestSchema, ResponseSchema, validate_date_range
 from fillgate.fills.models import PaymentType
 
-
-def normalize_decimal_mark(value: object) -> object:
-    return value.replace(",", ".") if isinstance(value, str) else value
-
-
-FillQuantity = Annotated[Decimal, Field(gt=0, lt=10**6, decimal_places=3), BeforeValidator(normalize_decimal_mark)]
+FillQuantity = Annotated[Decimal, Field(gt=0, lt=10**6, decimal_places=3), NormalizedDecimal, QuantizedKilograms]
 
 
 class FillCreate(RequestSchema):

@@ -6,10 +6,12 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
+from fillgate.core.fields import NormalizedDecimal, QuantizedKilograms
+
 TYPOGRAPHIC_DASH_PATTERN = re.compile(r"[\u2010-\u2015]")
 REG_NUMBER_PATTERN = re.compile("[A-Z0-9-]{3,12}")
-# A number that is pasted from a contacts app can include the directional marks U+202A to U+202E.
-PHONE_SEPARATOR_PATTERN = re.compile(r"[\s()\[\]\-\u2010-\u2015\u202a-\u202e]")
+# A number that is pasted from a contacts app can include invisible directional marks.
+PHONE_SEPARATOR_PATTERN = re.compile(r"[\s()\[\]\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 PHONE_PATTERN = re.compile(r"\+?[0-9]{7,15}")
 
 
@@ -44,9 +46,4 @@ def parse_phone(text: str) -> str:
 
 RegNumber = Annotated[str, AfterValidator(parse_reg_number)]
 Phone = Annotated[str, AfterValidator(parse_phone)]
-CylinderKg = Annotated[
-    Decimal,
-    Field(ge=1, le=200, decimal_places=3),
-    # The column's scale, so an audit row has the old and the new value in one format.
-    AfterValidator(lambda value: value.quantize(Decimal("0.001"))),
-]
+CylinderKg = Annotated[Decimal, Field(ge=1, le=200, decimal_places=3), NormalizedDecimal, QuantizedKilograms]
