@@ -58,6 +58,14 @@ async def test_series_of_one_day_has_a_bucket_for_each_local_hour(admin_client, 
     assert list_amounts(series, "hour") == [(0, 100_000), *((hour, 0) for hour in range(1, 24))]
 
 
+async def test_hour_follows_daylight_saving_in_a_zone_named_like_an_abbreviation(admin_client, factory, create_sale):
+    await create_sale("2026-07-01T00:10+02:00", location=await factory.create_location(time_zone="CET"))
+
+    series = (await fetch_report(admin_client, {"startDate": "2026-07-01", "endDate": "2026-07-01"}))["series"]
+
+    assert list_amounts(series, "hour")[0] == (0, 50_000)
+
+
 async def test_unfinished_period_is_compared_up_to_the_same_time(admin_client, create_sale):
     await create_sale("2027-03-04T23:59+01:00", "1")
     await create_sale("2027-03-05T18:00+01:00", "2")

@@ -1,13 +1,14 @@
 """Aggregates of sales. Whole days come from `DailySales`; only a part of one day is read from the fills."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Integer, false
-from sqlmodel import and_, cast, col, extract, func, or_, select
+from sqlalchemy import ColumnElement, false
+from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -18,6 +19,8 @@ from fillgate.locations.models import Location
 from fillgate.reports.schemas import SalesTotals
 
 MAX_UTC_OFFSET = timedelta(hours=14)
+# Every UTC offset is a multiple of this, so a bin of this length lies within one local hour.
+UTC_OFFSET_RESOLUTION = timedelta(minutes=15)
 
 DAILY_SALES_SUMS = (
     func.coalesce(func.sum(DailySales.fill_count), 0).label("fill_count"),
@@ -89,9 +92,18 @@ async def fetch_totals_by_key(
 async def fetch_totals_by_hour(
     session: AsyncSession, locations: Sequence[Location], business_date: date
 ) -> dict[int, SalesTotals]:
-    hour = cast(extract("hour", func.timezone(Fill.time_zone, Fill.at)), Integer).label("hour")
-    statement = select(hour, *FILL_SUMS).where(build_fill_filter(locations, business_date)).group_by(hour)
-    return {row[0]: SalesTotals.model_validate(row) for row in await session.exec(statement)}
+    """Convert to local hours in Python, because PostgreSQL reads a zone name such as `CET` as a fixed offset."""
+    bin_start = func.date_bin(UTC_OFFSET_RESOLUTION, Fill.at, func.to_timestamp(0)).label("bin_start")
+    statement = (
+        Select[*tuple[Any, ...]](bin_start, col(Fill.time_zone), *FILL_SUMS)
+        .where(build_fill_filter(locations, business_date))
+        .group_by(bin_start, col(Fill.time_zone))
+    )
+    bins_by_hour: defaultdict[int, list[SalesTotals]] = defaultdict(list)
+    for row in await session.exec(statement):
+        start_time, time_zone, *_ = row
+        bins_by_hour[start_time.astimezone(ZoneInfo(time_zone)).hour].append(SalesTotals.model_validate(row))
+    return {hour: sum_totals(bins) for hour, bins in bins_by_hour.items()}
 
 
 async def fetch_previous_totals(
