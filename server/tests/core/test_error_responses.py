@@ -18,6 +18,14 @@ async def test_malformed_json_fails_validation(anonymous_client):
     assert (response.status_code, response.json()["code"]) == (422, "validation_failed")
 
 
+async def test_json_syntax_error_is_attributed_to_the_body(anonymous_client):
+    response = await anonymous_client.post(
+        "/auth/login", content=b'{"email":', headers={"Content-Type": "application/json"}
+    )
+
+    assert list(response.json()["fieldErrors"]) == ["body"]
+
+
 async def test_oversized_body_names_the_limit(anonymous_client):
     response = await anonymous_client.post("/auth/login", json={"email": "x" * 70_000})
 

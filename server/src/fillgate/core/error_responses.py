@@ -1,7 +1,7 @@
 """Converts every failure to the `{ code, message, fieldErrors? }` body."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 from fastapi import FastAPI, Request
@@ -50,6 +50,11 @@ def build_body_limit_response(scope: Scope) -> JSONResponse:
     return build_error_response(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
 
 
+def get_field_name(error_location: Sequence[str | int]) -> str:
+    """Return the top-level field, or the source (`body`, `query`) if no field or only a JSON offset follows it."""
+    return [part for part in error_location[:2] if isinstance(part, str)][-1]
+
+
 class BodyLimitResponseMiddleware:
     """Replaces the plain-text 413 of `RequestBodyLimitMiddleware`, which bypasses exception handlers."""
 
@@ -77,8 +82,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-        # `loc` is (source, field, ...), or (source,) for an error about the whole body or query.
-        field_errors = {str(item["loc"][:2][-1]): item["msg"] for item in error.errors()}
+        field_errors = {get_field_name(item["loc"]): item["msg"] for item in error.errors()}
         message = "; ".join(f"{field}: {text}" for field, text in field_errors.items())
         return build_error_response(422, ErrorCode.VALIDATION_FAILED, message, field_errors)
 
