@@ -3,6 +3,9 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+# No time zone is further from UTC, in either direction.
+MAX_UTC_OFFSET = timedelta(hours=14)
+
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)

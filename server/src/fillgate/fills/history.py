@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime, time
 from typing import Any
 
 from sqlalchemy import ColumnElement, Row, Text, literal, null, tuple_
@@ -13,14 +13,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.actor import Actor
 from fillgate.access.models import Role
+from fillgate.core.clock import MAX_UTC_OFFSET
 from fillgate.core.pagination import ItemT, Page, PageQuery, decode_cursor, fetch_page
 from fillgate.core.scan_codes import SEPARATOR_PATTERN
 from fillgate.fills.models import Fill
 from fillgate.fills.receipt_numbers import parse_receipt_no
 from fillgate.fills.schemas import ReceiptFilters, ReceiptListQuery, ReceiptSummary
 
-MIN_UTC_OFFSET = timedelta(hours=-12)
-MAX_UTC_OFFSET = timedelta(hours=14)
 SEARCH_TERM_PATTERN = re.compile("[0-9A-Z]+")
 SEARCH_WINDOW_ROW_COUNT = 2000
 MIN_COMMON_MATCH_COUNT = 3
@@ -61,7 +60,7 @@ def build_fill_filter(actor: Actor, filters: ReceiptFilters) -> ColumnElement[bo
         start_time = datetime.combine(filters.start_date, time.min, UTC) - MAX_UTC_OFFSET
         conditions += [col(Fill.business_date) >= filters.start_date, col(Fill.at) >= start_time]
     if filters.end_date is not None:
-        end_time = datetime.combine(filters.end_date, time.max, UTC) - MIN_UTC_OFFSET
+        end_time = datetime.combine(filters.end_date, time.max, UTC) + MAX_UTC_OFFSET
         conditions += [col(Fill.business_date) <= filters.end_date, col(Fill.at) <= end_time]
     return and_(*conditions)
 

@@ -12,13 +12,12 @@ from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from fillgate.core.clock import get_time_range
+from fillgate.core.clock import MAX_UTC_OFFSET, get_time_range
 from fillgate.core.schemas import DateRangeQuery
 from fillgate.fills.models import DailySales, Fill, PaymentType
 from fillgate.locations.models import Location
 from fillgate.reports.schemas import SalesTotals
 
-MAX_UTC_OFFSET = timedelta(hours=14)
 # Every UTC offset is a multiple of this, so a bin of this length lies within one local hour.
 UTC_OFFSET_RESOLUTION = timedelta(minutes=15)
 

@@ -7,20 +7,19 @@ instant nor the zone ever changes, so a statement is final once its last day has
 The balance before a date is the sum of the entries with an earlier date, so consecutive periods always join.
 """
 
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.accounts.models import AccountEntry
-from fillgate.core.clock import get_business_date, get_time_range
+from fillgate.core.clock import MAX_UTC_OFFSET, get_business_date, get_time_range
 from fillgate.core.pagination import Page, PageQuery, fetch_page
 from fillgate.core.schemas import DateRangeQuery
 from fillgate.fills.models import Fill
 from fillgate.statements.schemas import AccountEntryFill, StatementEntry
 
-MAX_UTC_OFFSET = timedelta(hours=14)
 ENTRY_TIME_ZONE = func.coalesce(Fill.time_zone, AccountEntry.time_zone, "UTC")
 
 
