@@ -108,3 +108,9 @@ async def test_widened_window_returns_each_match_once(factory, filler_client, mo
     numbers = await list_receipt_numbers(filler_client, q="abc", limit=4)
 
     assert numbers == [fill.receipt_no for fill in reversed(fills) if fill.vehicle_id == vehicle.id]
+
+
+async def test_filler_lists_their_receipt_of_a_location_that_is_no_longer_assigned(factory, filler_client):
+    fill = await factory.create_fill(location=await factory.create_location())
+
+    assert await list_receipt_numbers(filler_client) == [fill.receipt_no]

@@ -12,13 +12,13 @@ from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fillgate.access.actor import Actor
-from fillgate.access.models import Role
 from fillgate.core.clock import MAX_UTC_OFFSET
 from fillgate.core.pagination import ItemT, Page, PageQuery, decode_cursor, fetch_page
 from fillgate.core.scan_codes import SEPARATOR_PATTERN
 from fillgate.fills.models import Fill
 from fillgate.fills.receipt_numbers import parse_receipt_no
 from fillgate.fills.schemas import ReceiptFilters, ReceiptListQuery, ReceiptSummary
+from fillgate.fills.visibility import build_read_filter
 
 SEARCH_TERM_PATTERN = re.compile("[0-9A-Z]+")
 SEARCH_WINDOW_ROW_COUNT = 2000
@@ -42,11 +42,7 @@ async def list_receipts(session: AsyncSession, actor: Actor, query: ReceiptListQ
 
 def build_fill_filter(actor: Actor, filters: ReceiptFilters) -> ColumnElement[bool]:
     """Select the fills that `actor` may read and that match `filters`, except for `q`."""
-    conditions = []
-    if actor.role is Role.FILLER:
-        conditions.append(col(Fill.by_user) == actor.id)
-    if actor.role is not Role.FILLER or filters.location_id is not None:
-        conditions.append(actor.build_location_filter(col(Fill.location_id), filters.location_id))
+    conditions = [build_read_filter(actor, col(Fill.location_id), col(Fill.by_user), filters.location_id)]
     if filters.vehicle_id is not None:
         conditions.append(col(Fill.vehicle_id) == filters.vehicle_id)
     if filters.handover_id is not None:

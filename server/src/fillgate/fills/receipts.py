@@ -8,20 +8,17 @@ from fillgate.access.actor import Actor
 from fillgate.access.models import Role, User
 from fillgate.accounts.models import CustomerAccount
 from fillgate.core.database import get_row
-from fillgate.core.errors import ForbiddenError
 from fillgate.fills.amounts import calculate_max_quantity_kg
 from fillgate.fills.models import Fill
 from fillgate.fills.payments import calculate_balance_change, get_replacement_account_id
 from fillgate.fills.schemas import CorrectionOptions, ReceiptDetail
+from fillgate.fills.visibility import require_read_access
 from fillgate.vehicles.models import Vehicle
 
 
 async def get_receipt(session: AsyncSession, actor: Actor, fill_id: UUID) -> ReceiptDetail:
     fill = await get_row(session, Fill, fill_id)
-    if actor.role is not Role.FILLER:
-        actor.require_location(fill.location_id)
-    elif fill.by_user != actor.id:
-        raise ForbiddenError(f"fill_id={fill_id} was not created by user_id={actor.id}")
+    require_read_access(actor, location_id=fill.location_id, filler_id=fill.by_user)
     return await build_receipt(session, actor, fill)
 
 

@@ -3,17 +3,18 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped, aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from fillgate.access.actor import Actor
-from fillgate.access.models import Role, User
-from fillgate.core.errors import ForbiddenError, NotFoundError
+from fillgate.access.models import User
+from fillgate.core.errors import NotFoundError
 from fillgate.core.pagination import Page, fetch_page
 from fillgate.fills.models import Fill
+from fillgate.fills.visibility import build_read_filter, require_read_access
 from fillgate.handovers.corrections import build_corrected_expected_amount, build_short_filter
 from fillgate.handovers.coverage import encode_marker
 from fillgate.handovers.fill_groups import list_fill_groups
@@ -31,15 +32,9 @@ from fillgate.locations.models import Location
 def build_access_filter(
     actor: Actor, query: PendingHandoverQuery, location_column: Mapped[Any], filler_column: Mapped[Any]
 ) -> ColumnElement[bool]:
-    """Select the rows that match `query` and that `actor` may read. A Filler reads their own at any location."""
-    conditions = []
-    if actor.role is Role.FILLER:
-        conditions.append(filler_column == actor.id)
-    if actor.role is not Role.FILLER or query.location_id is not None:
-        conditions.append(actor.build_location_filter(location_column, query.location_id))
-    if query.filler_id is not None:
-        conditions.append(filler_column == query.filler_id)
-    return and_(*conditions)
+    """Select the rows that match `query` and that `actor` may read."""
+    condition = build_read_filter(actor, location_column, filler_column, query.location_id)
+    return condition if query.filler_id is None else condition & (filler_column == query.filler_id)
 
 
 async def list_pending_handovers(
@@ -108,10 +103,7 @@ async def get_handover(session: AsyncSession, actor: Actor, handover_id: UUID) -
     if row is None:
         raise NotFoundError(f"CashHandover id={handover_id} does not exist")
     summary = build_summary(*row)
-    if actor.role is not Role.FILLER:
-        actor.require_location(summary.location_id)
-    elif summary.filler_id != actor.id:
-        raise ForbiddenError(f"handover_id={handover_id} does not belong to user_id={actor.id}")
+    require_read_access(actor, location_id=summary.location_id, filler_id=summary.filler_id)
     [group] = await list_fill_groups(session, col(Fill.handover_id) == handover_id)
     return CashHandoverDetail(
         **dict(summary), totals=group.totals, first_fill_at=group.first_fill_at, last_fill_at=group.last_fill_at
