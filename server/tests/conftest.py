@@ -12,6 +12,8 @@ from fillgate.core.settings import Settings
 from fillgate.main import create_app
 from tests.support.databases import create_migrated_database
 from tests.support.factory import Factory
+from tests.support.live_server import build_environment
+from tests.support.mail import MailServer
 
 
 @pytest.fixture(scope="session")
@@ -98,3 +100,17 @@ async def entry_client(create_client, factory):
 @pytest.fixture
 async def filler_client(create_client, factory):
     return await create_client(await factory.get_default_user("filler"))
+
+
+@pytest.fixture
+async def mail_server(app):
+    server = MailServer(app)
+    await server.start()
+    yield server
+    await server.stop()
+
+
+@pytest.fixture
+def set_valid_environment(settings, monkeypatch):
+    for name, value in build_environment(settings, {}).items():
+        monkeypatch.setenv(name, value)

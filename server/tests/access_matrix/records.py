@@ -7,7 +7,6 @@ from uuid import uuid4
 from fillgate.auth.codes import issue_code
 from fillgate.auth.passwords import hash_password
 from fillgate.core.clock import get_current_time
-from fillgate.handovers.models import CashHandover
 from fillgate.tags.models import TagBatch
 from fillgate.vehicles.models import VehiclePhoto
 from tests.support.images import build_image
@@ -65,17 +64,7 @@ async def create_vehicles(factory):
 async def create_money_records(factory):
     account = await factory.create_account(balance_minor=300_000)
     fill = await factory.create_fill()
-    handover = await factory.save_row(
-        CashHandover(
-            location_id=fill.location_id,
-            filler_id=fill.by_user,
-            fill_count=1,
-            expected_minor=fill.amount_minor,
-            cash_counted_minor=fill.amount_minor,
-            slips_minor=0,
-            by_user=(await factory.get_default_user("incharge")).id,
-        )
-    )
+    handover = await factory.create_handover()
     await factory.create_fill(handover_id=handover.id, at=fill.at - timedelta(days=7))
     return {
         "account_id": account.id,

@@ -3,7 +3,6 @@ import secrets
 import pytest
 
 from fillgate.auth.passwords import hash_password
-from tests.support.mail import run_mail_server
 
 
 @pytest.fixture(scope="session")
@@ -19,12 +18,6 @@ async def password_hash(password):
 @pytest.fixture
 async def user(factory, password_hash):
     return await factory.create_user(name="Chidinma Okwuosa", email="filler@example.com", password_hash=password_hash)
-
-
-@pytest.fixture
-async def mail_server(app):
-    async with run_mail_server(app) as server:
-        yield server
 
 
 @pytest.fixture

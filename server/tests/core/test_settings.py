@@ -1,13 +1,8 @@
 import pytest
 
 from fillgate.core.settings import Settings
-from tests.support.live_server import build_environment
 
-
-@pytest.fixture(autouse=True)
-def set_valid_environment(settings, monkeypatch):
-    for name, value in build_environment(settings, {}).items():
-        monkeypatch.setenv(name, value)
+pytestmark = pytest.mark.usefixtures("set_valid_environment")
 
 
 @pytest.mark.parametrize(

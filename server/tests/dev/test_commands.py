@@ -1,5 +1,4 @@
 import json
-import socket
 from email.message import EmailMessage
 
 import aiosmtplib
@@ -10,21 +9,15 @@ from fillgate_dev.app import create_app
 from fillgate_dev.prepare import prepare_database
 from fillgate_dev.smtp import start_smtp_server
 from fillgate_dev.worker import run_worker
+from tests.support.outages import reserve_unavailable_port
 
-
-@pytest.fixture(autouse=True)
-def set_environment(monkeypatch, settings):
-    for name, value in settings.model_dump(mode="json", exclude_none=True).items():
-        monkeypatch.setenv(name.upper(), str(value))
-    monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
+pytestmark = pytest.mark.usefixtures("set_valid_environment")
 
 
 @pytest.fixture
 def closed_port():
-    """A bound port without a listener, which refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
+    with reserve_unavailable_port("refused") as port:
+        yield port
 
 
 @pytest.mark.parametrize(

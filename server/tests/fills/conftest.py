@@ -1,7 +1,5 @@
 import pytest
 
-from fillgate.handovers.models import CashHandover
-
 
 @pytest.fixture
 def post_fill(factory, filler_client):
@@ -34,15 +32,4 @@ def post_void(incharge_client):
 
 @pytest.fixture
 async def handover(factory, location):
-    """A handover of the default Filler. A test assigns its fills."""
-    return await factory.save_row(
-        CashHandover(
-            location_id=location.id,
-            filler_id=(await factory.get_default_user("filler")).id,
-            fill_count=1,
-            expected_minor=525_000,
-            cash_counted_minor=525_000,
-            slips_minor=0,
-            by_user=(await factory.get_default_user("incharge")).id,
-        )
-    )
+    return await factory.create_handover()

@@ -4,21 +4,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 
 from fillgate.audit.models import AuditLog
 from fillgate.core.clock import get_current_time
 from fillgate.core.database import lock_row
 from fillgate.fills.models import Fill
 from fillgate.handovers.models import CashHandover
-
-
-async def wait_until_blocking(session):
-    """Return once another transaction waits for a lock that `session` holds."""
-    statement = text("SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-    async with asyncio.timeout(30):
-        while (await session.exec(statement)).first() is None:
-            pass
+from tests.support.locks import wait_until_blocking
 
 
 async def test_handover_covers_fills_of_every_payment_type(factory, record_handover):

@@ -1,13 +1,5 @@
 import pytest
 
-from tests.support.mail import run_mail_server
-
-
-@pytest.fixture
-async def mail_server(app):
-    async with run_mail_server(app) as server:
-        yield server
-
 
 @pytest.fixture
 def invite_user(admin_client, location):

@@ -1,7 +1,5 @@
 from datetime import timedelta
 
-from fillgate.handovers.models import CashHandover
-
 
 async def fetch_report(client):
     return (await client.get("/reports/attention")).raise_for_status().json()
@@ -36,20 +34,10 @@ async def test_active_locations_without_a_price_in_effect_are_counted(admin_clie
     assert (await fetch_report(admin_client))["locationWithoutPriceCount"] == 1
 
 
-async def test_short_handovers_of_the_last_seven_days_are_counted(admin_client, factory, location, now):
-    filler, incharge = await factory.get_default_user("filler"), await factory.get_default_user("incharge")
+async def test_short_handovers_of_the_last_seven_days_are_counted(admin_client, factory, now):
     for days_ago, slips_minor in ((1, 0), (1, 100), (8, 0)):
-        await factory.save_row(
-            CashHandover(
-                location_id=location.id,
-                filler_id=filler.id,
-                by_user=incharge.id,
-                fill_count=1,
-                expected_minor=1000,
-                cash_counted_minor=900,
-                slips_minor=slips_minor,
-                at=now - timedelta(days=days_ago),
-            )
+        await factory.create_handover(
+            expected_minor=1000, cash_counted_minor=900, slips_minor=slips_minor, at=now - timedelta(days=days_ago)
         )
 
     assert (await fetch_report(admin_client))["shortHandoverCount"] == 1

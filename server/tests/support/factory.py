@@ -14,8 +14,10 @@ from fillgate.core.clock import get_business_date, get_current_time
 from fillgate.fills.amounts import calculate_amount_minor
 from fillgate.fills.daily_sales import update_daily_sales
 from fillgate.fills.models import Fill
+from fillgate.fills.receipt_numbers import allocate_receipt_no
 from fillgate.gate.models import GateEntry
-from fillgate.locations.models import Arm, Dispenser, Location, Price, ReceiptCounter
+from fillgate.handovers.models import CashHandover
+from fillgate.locations.models import Arm, Dispenser, Location, Price
 from fillgate.tags.models import QrTag
 from fillgate.vehicles.models import Vehicle
 
@@ -206,10 +208,19 @@ class Factory:
             fill, account_id=account.id, account_name=account.name, balance_after_minor=entry.balance_after_minor
         )
 
+    async def create_handover(self, **values):
+        """Create a handover of the default Filler without a difference. The caller assigns its fills."""
+        defaults = {
+            "location_id": (await self.get_default_location()).id,
+            "filler_id": (await self.get_default_user("filler")).id,
+            "by_user": (await self.get_default_user("incharge")).id,
+            "fill_count": 1,
+            "expected_minor": 525_000,
+            "cash_counted_minor": 525_000,
+            "slips_minor": 0,
+        }
+        return await self.save_row(CashHandover(**defaults | values))
+
     async def _allocate_receipt_no(self, location, business_date):
-        key = {"location_id": location.id, "business_date": business_date}
         async with self.session_factory.begin() as session:
-            counter = await session.get(ReceiptCounter, key) or ReceiptCounter(**key, last_sequence=0)
-            counter.last_sequence += 1
-            session.add(counter)
-        return f"{location.code}-{business_date:%Y%m%d}-{counter.last_sequence:04}"
+            return await allocate_receipt_no(session, location, business_date)

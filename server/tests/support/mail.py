@@ -3,7 +3,6 @@
 import asyncio
 import re
 import socket
-from contextlib import asynccontextmanager
 from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP
@@ -66,11 +65,3 @@ class MailServer:
         self.messages.append(message)
         self.message_received.set()
         return self.data_reply.format(body=" ".join(get_body(message).split()))
-
-
-@asynccontextmanager
-async def run_mail_server(app):
-    mail_server = MailServer(app)
-    await mail_server.start()
-    yield mail_server
-    await mail_server.stop()
