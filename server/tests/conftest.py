@@ -3,6 +3,7 @@
 import os
 import secrets
 from contextlib import AsyncExitStack
+from datetime import UTC, datetime
 
 import pytest
 from httpx import ASGITransport, AsyncClient
@@ -114,3 +115,9 @@ async def mail_server(app):
 def set_valid_environment(settings, monkeypatch):
     for name, value in build_environment(settings, {}).items():
         monkeypatch.setenv(name, value)
+
+
+@pytest.fixture
+def set_clock_to_noon(time_machine):
+    """Keep a test within one business date. The clock starts at 12:00 in Lagos and keeps running."""
+    time_machine.move_to(datetime(2027, 3, 10, 11, tzinfo=UTC))

@@ -1,6 +1,8 @@
 import asyncio
 from decimal import Decimal
 
+import pytest
+
 from fillgate.fills.models import DailySales
 
 
@@ -23,6 +25,7 @@ async def test_replacement_is_counted_under_its_own_payment_type(factory, create
     assert await list_totals(factory) == [("cash", 0, 0, 0), ("credit", 1, 4, 200_000)]
 
 
+@pytest.mark.usefixtures("set_clock_to_noon")
 async def test_concurrent_fills_and_corrections_on_one_arm_sum_exactly(factory, filler_client, post_void):
     arm = await factory.create_arm()
     bodies = [await factory.build_fill_request() | {"armId": str(arm.id)} for _ in range(10)]

@@ -1,12 +1,15 @@
 import asyncio
 from datetime import UTC, datetime
 
+import pytest
+
 from fillgate.core.clock import get_business_date, get_current_time
 from fillgate.core.database import lock_row
 from fillgate.locations.models import Location, ReceiptCounter
 from tests.support.locks import wait_until_blocking
 
 
+@pytest.mark.usefixtures("set_clock_to_noon")
 async def test_concurrent_first_fills_of_the_day_get_gapless_numbers(factory, filler_client):
     bodies = [await factory.build_fill_request() for _ in range(20)]
 
@@ -29,6 +32,7 @@ async def test_sequence_restarts_at_midnight_in_the_time_zone_of_the_location(fa
     assert february_response.json()["receiptNo"] == "DEL-20270201-0001"
 
 
+@pytest.mark.usefixtures("set_clock_to_noon")
 async def test_sequence_grows_a_digit_after_9999(factory, location, create_receipt):
     business_date = get_business_date(get_current_time(), location.time_zone)
     await factory.save_row(ReceiptCounter(location_id=location.id, business_date=business_date, last_sequence=9999))

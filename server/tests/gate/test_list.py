@@ -86,6 +86,7 @@ async def test_today_starts_at_local_midnight(create_client, factory, location, 
     assert response.json()["todayCounts"] == {"allowed": 1, "rejected": 0}
 
 
+@pytest.mark.usefixtures("set_clock_to_noon")
 async def test_today_counts_cover_location_regardless_of_filters(entry_client, factory, location):
     await factory.create_gate_entry()
     await factory.create_gate_entry(state="filled")

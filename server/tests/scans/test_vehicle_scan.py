@@ -38,6 +38,7 @@ async def test_result_follows_status(entry_client, factory, scan_vehicle, status
     ("days_until_due", "expected"),
     [(60, ("approved", "valid")), (0, ("approved", "due_soon")), (-1, ("test_overdue", "overdue"))],
 )
+@pytest.mark.usefixtures("set_clock_to_noon")
 async def test_result_follows_cylinder_test(entry_client, factory, location, scan_vehicle, days_until_due, expected):
     today = get_business_date(get_current_time(), location.time_zone)
     vehicle = await factory.create_vehicle(cylinder_test_due_on=today + timedelta(days=days_until_due))
