@@ -117,9 +117,13 @@ async def test_invalid_quantity_is_a_field_error(post_fill, quantity_kg):
     assert list(response.json()["fieldErrors"]) == ["quantityKg"]
 
 
-async def test_quantity_may_exceed_the_capacity_by_ten_percent(post_fill):
-    assert (await post_fill(quantity_kg="15.4")).status_code == 201
-    assert (await post_fill(quantity_kg="15.401")).json()["code"] == "quantity_exceeds_capacity"
+@pytest.mark.parametrize(
+    ("quantity_kg", "expected"), [("15.4", (201, None)), ("15.401", (422, "quantity_exceeds_capacity"))]
+)
+async def test_quantity_may_exceed_the_capacity_by_ten_percent(post_fill, quantity_kg, expected):
+    response = await post_fill(quantity_kg=quantity_kg)
+
+    assert (response.status_code, response.json().get("code")) == expected
 
 
 async def test_amount_above_the_limit_is_refused(factory, location, filler_client):

@@ -128,17 +128,24 @@ async def test_concurrent_retries_return_one_handover(incharge_client, factory, 
     assert len({response.json()["id"] for response in responses}) == 1
 
 
-async def test_client_key_with_another_user_or_amount_is_refused(admin_client, incharge_client, factory, begin_count):
+async def test_client_key_of_another_user_is_refused(admin_client, incharge_client, factory, begin_count):
     await factory.create_fill()
     body = await begin_count()
     await incharge_client.post("/cash-handovers", json=body)
 
-    responses = [
-        await admin_client.post("/cash-handovers", json=body),
-        await incharge_client.post("/cash-handovers", json=body | {"cashCountedMinor": 1}),
-    ]
+    response = await admin_client.post("/cash-handovers", json=body)
 
-    assert {response.json()["code"] for response in responses} == {"client_key_reused"}
+    assert response.json()["code"] == "client_key_reused"
+
+
+async def test_client_key_with_another_amount_is_refused(incharge_client, factory, begin_count):
+    await factory.create_fill()
+    body = await begin_count()
+    await incharge_client.post("/cash-handovers", json=body)
+
+    response = await incharge_client.post("/cash-handovers", json=body | {"cashCountedMinor": 1})
+
+    assert response.json()["code"] == "client_key_reused"
 
 
 @pytest.mark.parametrize("payment_type", ["cash", "credit"])

@@ -67,9 +67,17 @@ async def test_only_suspension_overrides_open_entry(filler_client, factory, scan
     assert (scan["result"], scan["gateEntry"]["id"]) == (expected_result, str(entry.id))
 
 
-async def test_expired_entry_and_entry_elsewhere_are_ignored(filler_client, factory, scan_vehicle):
+async def test_expired_entry_is_ignored(filler_client, factory, scan_vehicle):
     vehicle = await factory.create_vehicle()
     await factory.create_gate_entry(vehicle=vehicle, at=get_current_time() - timedelta(hours=6, seconds=1))
+
+    scan = await scan_vehicle(filler_client, vehicle)
+
+    assert (scan["result"], scan["gateEntry"]) == ("approved", None)
+
+
+async def test_open_entry_at_another_location_is_ignored(filler_client, factory, scan_vehicle):
+    vehicle = await factory.create_vehicle()
     await factory.create_gate_entry(vehicle=vehicle, location=await factory.create_location())
 
     scan = await scan_vehicle(filler_client, vehicle)
