@@ -83,6 +83,12 @@ async def test_change_revokes_only_the_other_sessions(client, body, create_clien
     assert ((await client.get("/me")).status_code, (await other_client.get("/me")).status_code) == (200, 401)
 
 
+async def test_change_revokes_the_unused_code(client, body, verify_code, code):
+    await client.put("/me/password", json=body)
+
+    assert (await verify_code(code)).status_code == 401
+
+
 async def test_only_one_of_two_concurrent_changes_succeeds(client, body, create_client, user):
     other_client = await create_client(user)
 

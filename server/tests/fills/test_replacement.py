@@ -50,6 +50,14 @@ async def test_replacement_rechecks_the_quantity(create_receipt, post_void):
     assert response.json()["code"] == "quantity_exceeds_capacity"
 
 
+async def test_replacement_amount_above_the_limit_is_refused(create_receipt, post_void, admin_client):
+    replacement = {"quantityKg": "1.001", "paymentType": "cash", "pricePerKgMinor": 10**13}
+
+    response = await post_void(await create_receipt(), client=admin_client, **replacement)
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["quantityKg"])
+
+
 async def test_replacement_may_spend_the_reversed_amount(factory, create_receipt, post_void):
     account = await factory.create_account(balance_minor=600_000)
     receipt = await create_receipt(account=account, payment_type="advance")

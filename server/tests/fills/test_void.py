@@ -3,9 +3,11 @@ from datetime import datetime
 
 import pytest
 
-from fillgate.accounts.models import AccountEntry
+from fillgate.accounts.models import AccountEntry, CustomerAccount
 from fillgate.audit.models import AuditLog
+from fillgate.core.database import lock_row
 from fillgate.gate.models import GateEntry
+from tests.support.locks import wait_until_blocking
 
 
 async def test_void_keeps_the_receipt_and_marks_it(factory, create_receipt, post_void):
@@ -72,3 +74,16 @@ async def test_concurrent_voids_reverse_the_amount_once(factory, create_receipt,
 
     assert {response.json().get("code") for response in responses} == {None, "fill_already_voided"}
     assert (await factory.reload_row(account)).balance_minor == 600_000
+
+
+async def test_void_preserves_a_concurrent_change_of_the_balance(factory, create_receipt, post_void):
+    account = await factory.create_account(balance_minor=600_000)
+    receipt = await create_receipt(account=account, payment_type="advance")
+
+    async with factory.session_factory.begin() as session:
+        (await lock_row(session, CustomerAccount, account.id)).balance_minor += 100_000
+        void_task = asyncio.create_task(post_void(receipt))
+        await wait_until_blocking(session)
+    await void_task
+
+    assert (await factory.reload_row(account)).balance_minor == 700_000

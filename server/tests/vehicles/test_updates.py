@@ -62,6 +62,16 @@ async def test_other_field_keeps_status(patch_vehicle, factory, status, role, fi
     assert response.json().items() >= {field: value, "status": status, "version": 2}.items()
 
 
+async def test_vehicle_that_returns_to_pending_is_last_in_queue(patch_vehicle, incharge_client, factory):
+    vehicle = await factory.create_vehicle(reg_number="OLD-1")
+    await factory.create_vehicle(status="pending", reg_number="NEW-1")
+
+    await patch_vehicle(vehicle, "registrar", {"cylinderKg": 20})
+
+    queue = await incharge_client.get("/vehicles", params={"status": "pending"})
+    assert [item["regNumber"] for item in queue.json()["items"]] == ["NEW-1", "OLD-1"]
+
+
 async def test_rejected_vehicle_stays_rejected_through_edit(patch_vehicle, factory):
     vehicle = await factory.create_vehicle(status="rejected", reject_reason="Wrong number")
 
