@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 
-import { expect, type Locator, type Page } from '@playwright/test'
+import { expect, type Locator, type Page, type Route } from '@playwright/test'
 
 import type { Role, SignInResult } from '@/services/generated'
 
@@ -10,6 +10,8 @@ import { SCAN_EVENT, STORAGE_KEYS } from '../../dev/preview/controls'
 
 /** Operates the app in one browser page, which stands for one phone. */
 export class AppDriver {
+  private readonly stalledRoutes: Route[] = []
+
   constructor(
     readonly page: Page,
     readonly apiUrl: string,
@@ -113,7 +115,7 @@ export class AppDriver {
 
   /** Leaves requests whose path matches `pathGlob` unanswered. */
   async stallRequests(pathGlob: string): Promise<void> {
-    await this.page.route(this.apiUrl + pathGlob, () => undefined)
+    await this.page.route(this.apiUrl + pathGlob, (route) => this.stalledRoutes.push(route))
   }
 
   /** Lets the next request to `pathGlob` reach the server and discards its response. */
@@ -138,7 +140,9 @@ export class AppDriver {
   }
 
   async restoreApi(): Promise<void> {
-    await this.page.unrouteAll()
+    // Removing its handler would send a stalled request. One that the app has abandoned cannot be aborted.
+    await Promise.allSettled(this.stalledRoutes.splice(0).map((route) => route.abort()))
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' })
   }
 
   private async setStorageItem(key: string, value: string): Promise<void> {

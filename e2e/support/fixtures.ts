@@ -30,8 +30,9 @@ export const test = baseTest.extend<Fixtures>({
   app: async ({ page, apiUrl }, provide) => {
     const uncaughtErrors: Error[] = []
     page.on('pageerror', (error) => uncaughtErrors.push(error))
-    await provide(new AppDriver(page, apiUrl))
-    await page.unrouteAll({ behavior: 'ignoreErrors' })
+    const app = new AppDriver(page, apiUrl)
+    await provide(app)
+    await app.restoreApi()
     expect(uncaughtErrors).toEqual([])
   },
 
