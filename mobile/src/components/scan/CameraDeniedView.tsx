@@ -18,7 +18,7 @@ const CameraDeniedView = ({ kind, notice, onRequestPermission, children }: Camer
   const { openSettings } = useDevice()
 
   return (
-    <ScrollContent>
+    <ScrollContent footer={children}>
       {notice}
       <StateView icon="camera-off-outline" title={t('scan.cameraOffTitle')} message={t(`scan.${kind}.cameraPurpose`)}>
         {onRequestPermission && (
@@ -30,7 +30,6 @@ const CameraDeniedView = ({ kind, notice, onRequestPermission, children }: Camer
           onPress={openSettings}
         />
       </StateView>
-      {children}
     </ScrollContent>
   )
 }
