@@ -30,9 +30,7 @@ execSync('expo export --platform ios --platform android --source-maps --no-bytec
 for (const platform of ['ios', 'android']) {
   const sources = listBundleSources(platform)
   assert(sources.includes('/mobile/src/App.tsx'), `the ${platform} source map does not list /mobile/src/App.tsx`)
-  assert.deepEqual(
-    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
-    [],
-  )
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
+  assert(developmentSources.length === 0, `the ${platform} bundle holds ${developmentSources.join(', ')}`)
   console.log(`${platform}: none of ${sources.length} modules is development code`)
 }
