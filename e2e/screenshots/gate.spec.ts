@@ -1,3 +1,6 @@
+import { zGateEntryPage } from '@/services/generated/zod.gen'
+
+import type { AppDriver } from '../support/AppDriver'
 import { getSampleCode } from '../support/sampleCodes'
 import { expect, test } from '../support/screenshotFixtures'
 import { generateTagPayload } from '../support/Station'
@@ -16,6 +19,20 @@ const CARDS = [
   { name: 'replaced', code: getSampleCode('Replaced tag') },
   { name: 'unregistered', code: generateTagPayload() },
 ]
+
+/** Opens Today without its date filter, so that midnight cannot remove the seeded entries from the list. */
+const openUnfilteredToday = async (app: AppDriver): Promise<void> => {
+  await app.page.route(`${app.apiUrl}/gate-entries?*`, async (route) => {
+    const response = await route.fetch({ url: route.request().url().replace('today=true', 'today=false') })
+    const page = zGateEntryPage.parse(await response.json())
+    const allowed = page.items.filter(({ decision }) => decision === 'allowed').length
+    await route.fulfill({
+      response,
+      json: { ...page, todayCounts: { allowed, rejected: page.items.length - allowed } },
+    })
+  })
+  await app.openTab('Today')
+}
 
 test.beforeEach(({ app }) => app.openAs('entry'))
 
@@ -69,7 +86,7 @@ test('gate offline', async ({ app, captureScreen }) => {
 })
 
 test('today', async ({ app, captureScreen }) => {
-  await app.openTab('Today')
+  await openUnfilteredToday(app)
   await expect(app.getText('Latest first')).toBeVisible()
   await captureScreen('gate/today')
 

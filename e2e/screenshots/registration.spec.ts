@@ -3,21 +3,14 @@ import * as api from '@/services/generated'
 import logins from '../../dev/logins.json'
 import { createPasswordSession } from '../support/apiSessions'
 import type { AppDriver } from '../support/AppDriver'
-import { fillVehicleForm, PHOTO_UPLOAD_PATH, takePhotos } from '../support/registration'
+import { fillVehicleForm, openNewDraft, PHOTO_UPLOAD_PATH, takePhotos } from '../support/registrationSteps'
 import { getSampleCode } from '../support/sampleCodes'
 import { expect, test } from '../support/screenshotFixtures'
-import { generateTagPayload } from '../support/Station'
 
 const fetchSampleVehicle = async (app: AppDriver, status: api.VehicleStatus) => {
   const { client } = await createPasswordSession(app.apiUrl, logins.emails.registrar)
   const { data } = await api.listVehicles({ client, query: { status, limit: 1 } })
   return (await api.getVehicle({ client, path: { vehicle_id: data.items[0]?.id ?? '' } })).data
-}
-
-const openNewDraft = async (app: AppDriver) => {
-  await app.openAs('registrar')
-  await app.scanCode(generateTagPayload())
-  await expect(app.getField('Registration number')).toBeVisible()
 }
 
 test('scan', async ({ app, captureScreen }) => {
@@ -43,13 +36,6 @@ test('scan', async ({ app, captureScreen }) => {
   await app.scanCode(getSampleCode('Approved, longest values'))
   await expect(app.getText(/view only/)).toBeVisible()
   await captureScreen('registration/scan-linked-offline')
-})
-
-test('scan without the camera', async ({ app, captureScreen }) => {
-  await app.openAs('registrar')
-  await app.setCameraPermission('blocked')
-  await expect(app.getText('Camera is turned off')).toBeVisible()
-  await captureScreen('registration/scan-camera-denied')
 })
 
 test('form', async ({ app, captureScreen }) => {

@@ -2,7 +2,7 @@ import path from 'node:path'
 
 import { expect, test } from '../support/screenshotFixtures'
 import { PROJECT_DIRECTORY } from '../support/servers'
-import { openVehicleRow, overrideVehicle } from '../support/vehicleScreens'
+import { openVehicleRow, overrideVehicle } from '../support/vehicleSteps'
 
 const PHOTO_NAMES = ['bus-green', 'bus-blue', 'truck-red']
 const LONG_NAME = 'Oluwadamilare Chukwuemeka Interstate Haulage and Sons Limited'

@@ -5,7 +5,7 @@ import { createPasswordSession } from '../support/apiSessions'
 import type { AppDriver } from '../support/AppDriver'
 import { getSampleCode } from '../support/sampleCodes'
 import { expect, test } from '../support/screenshotFixtures'
-import { openAdminVehicle, overrideVehicle } from '../support/vehicleScreens'
+import { openAdminVehicle, overrideVehicle } from '../support/vehicleSteps'
 
 const openLinkedTag = async (app: AppDriver, sampleLabel: string) => {
   await app.openAs('registrar')
@@ -61,7 +61,7 @@ test('suspended vehicle as Admin', async ({ app, captureScreen }) => {
   await app.pressButton('Edit')
   await app.getField('Cylinder capacity').fill('15.5')
   await app.pressButton('Save changes')
-  await expect(app.getText('This can’t change while the vehicle is suspended.')).toBeVisible()
+  await expect(app.getText('Locked while suspended.')).toBeVisible()
   await captureScreen('vehicle-edit/suspended')
 
   await app.pressButton(/^Location/)

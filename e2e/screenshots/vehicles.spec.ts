@@ -1,6 +1,6 @@
 import { expect, test } from '../support/screenshotFixtures'
 import { generateTagPayload } from '../support/Station'
-import { openAdminVehicle, openVehicleRow, overrideVehicle } from '../support/vehicleScreens'
+import { openAdminVehicle, openVehicleRow, overrideVehicle } from '../support/vehicleSteps'
 
 test('vehicle list', async ({ app, captureScreen }) => {
   await app.openAs('admin')

@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/AppDriver'
 import { confirmVehicle, QUANTITY_FIELD } from '../support/fillSteps'
 import { expect, test } from '../support/fixtures'
-import { fillVehicleForm } from '../support/registration'
+import { fillVehicleForm } from '../support/registrationSteps'
 import { generateSuffix, generateTagPayload } from '../support/Station'
 
 /** Requires the explanation and the link to Settings, then submits `code` in the manual field. */

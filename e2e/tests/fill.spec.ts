@@ -86,16 +86,19 @@ test('8.29 kg at 76.50 is 634.19 in the preview and on the receipt', async ({ ap
   await expect(app.getText('₦634.19')).toBeVisible()
 })
 
-test('a quantity takes one decimal mark, which may be a comma', async ({ app, station }) => {
-  const vehicle = await station.createAdmittedVehicle()
-  await openFillForm(app, station, vehicle.regNumber)
+for (const { quantityText, expectedText } of [
+  { quantityText: '10,5', expectedText: '₦5,250.00' },
+  { quantityText: '1,2.3', expectedText: 'Use digits and one decimal mark, such as 10.5.' },
+]) {
+  test(`the quantity ${quantityText} shows "${expectedText}"`, async ({ app, station }) => {
+    const vehicle = await station.createAdmittedVehicle()
+    await openFillForm(app, station, vehicle.regNumber)
 
-  await app.getField(QUANTITY_FIELD).fill('10,5')
-  await expect(app.getText('₦5,250.00')).toBeVisible()
+    await app.getField(QUANTITY_FIELD).fill(quantityText)
 
-  await app.getField(QUANTITY_FIELD).fill('1,2.3')
-  await expect(app.getText('Use digits and one decimal mark, such as 10.5.')).toBeVisible()
-})
+    await expect(app.getText(expectedText)).toBeVisible()
+  })
+}
 
 test.describe('with an advance of 3,000.00', () => {
   test.beforeEach(async ({ app, station }) => {

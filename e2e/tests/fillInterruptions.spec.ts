@@ -10,6 +10,7 @@ import {
   submitQuantity,
 } from '../support/fillSteps'
 import { expect, test } from '../support/fixtures'
+import { suspendVehicle } from '../support/vehicleSteps'
 
 test('a price change that the server reports writes nothing until the new amount is confirmed', async ({
   app,
@@ -70,15 +71,24 @@ test('the form outlives its gate entry and continues with the next one', async (
   await expect(getFirstReceiptNumber(app, station)).toBeVisible()
 })
 
-test('a suspension during the fill disables the receipt', async ({ app, station }) => {
-  const { id, version, regNumber } = await station.createAdmittedVehicle()
+test('the refusal of a closed gate entry disappears when the vehicle is admitted again', async ({ app, station }) => {
+  const { id: vehicleId, gateEntryId, regNumber } = await station.createAdmittedVehicle()
+  const { client } = await station.getStaff('entry')
   await openFillForm(app, station, regNumber)
+  await api.closeGateEntry({ client, path: { gate_entry_id: gateEntryId } })
+  await submitQuantity(app, '10.5')
+  await expect(app.getText(/must pass the gate again/)).toBeVisible()
 
-  await api.suspendVehicle({
-    client: station.admin.client,
-    path: { vehicle_id: id },
-    body: { version, reason: 'Leak' },
-  })
+  await api.createGateEntry({ client, body: { vehicleId, locationId: station.location.id, decision: 'allowed' } })
+
+  await expect(app.getText(/must pass the gate again/)).toBeHidden()
+})
+
+test('a suspension during the fill disables the receipt', async ({ app, station }) => {
+  const vehicle = await station.createAdmittedVehicle()
+  await openFillForm(app, station, vehicle.regNumber)
+
+  await suspendVehicle(station, vehicle)
 
   await expect(app.getText('This vehicle is suspended and can’t be filled.')).toBeVisible()
   await expect(app.getButton('Generate receipt')).toBeDisabled()
@@ -105,7 +115,7 @@ test('leaving after a lost response warns that the fill may be saved', async ({ 
 
   await app.pressButton('Back')
 
-  await expect(app.getText(`Leave without a receipt for ${vehicle.regNumber}?`)).toBeVisible()
+  await expect(app.getText(`Leave ${vehicle.regNumber} without a receipt?`)).toBeVisible()
 })
 
 test('offline, a cached arm scan works but the fill is not sent', async ({ app, station }) => {

@@ -13,6 +13,13 @@ const openCard = async (app: AppDriver, station: Station, code: string): Promise
   await expect(app.getButton('Back')).toBeVisible()
 }
 
+const openCachedCard = async (app: AppDriver, station: Station, code: string): Promise<void> => {
+  await openCard(app, station, code)
+  await app.pressButton('Back')
+  await app.disconnectApi()
+  await app.scanCode(code)
+}
+
 const listEntries = async (station: Station): Promise<api.GateEntrySummary[]> => {
   const { client } = await station.getStaff('entry')
   return (await api.listGateEntries({ client, query: { locationId: station.location.id } })).data.items
@@ -127,14 +134,19 @@ test('a rejection that could not be sent keeps its reason', async ({ app, statio
 
 test('offline, a cached scan is marked with its age', async ({ app, station }) => {
   const vehicle = await station.createApprovedVehicle()
-  await openCard(app, station, vehicle.tagShortCode)
-  await app.pressButton('Back')
-  await app.disconnectApi()
 
-  await app.scanCode(vehicle.tagShortCode)
+  await openCachedCard(app, station, vehicle.tagShortCode)
 
   await expect(app.getText(vehicle.regNumber)).toBeVisible()
   await expect(app.getText('Offline · last checked just now')).toBeVisible()
+})
+
+test('offline, a cached approval does not tell the user to let the vehicle in', async ({ app, station }) => {
+  const vehicle = await station.createApprovedVehicle()
+
+  await openCachedCard(app, station, vehicle.tagShortCode)
+
+  await expect(app.getText('Let it in only if Allow succeeds')).toBeVisible()
 })
 
 test('the card and Allow each wait on one request', async ({ app, station }) => {

@@ -1,8 +1,7 @@
-import * as api from '@/services/generated'
-
 import { getFirstReceiptNumber } from '../support/fillSteps'
 import { expect, test } from '../support/fixtures'
 import { generateTagPayload } from '../support/Station'
+import { suspendVehicle } from '../support/vehicleSteps'
 
 test('scanning an admitted vehicle opens its fill', async ({ app, station }) => {
   const vehicle = await station.createAdmittedVehicle()
@@ -58,15 +57,11 @@ test('"Left without filling" takes the vehicle off the queue', async ({ app, sta
 })
 
 test('a vehicle suspended after it entered is stopped before dispensing', async ({ app, station }) => {
-  const { id, version, regNumber } = await station.createAdmittedVehicle()
-  await api.suspendVehicle({
-    client: station.admin.client,
-    path: { vehicle_id: id },
-    body: { version, reason: 'Leak' },
-  })
+  const vehicle = await station.createAdmittedVehicle()
+  await suspendVehicle(station, vehicle)
   await app.open(await station.getStaff('filler'))
 
-  await app.pressButton(new RegExp(regNumber))
+  await app.pressButton(new RegExp(vehicle.regNumber))
 
   await expect(app.getText('Do not fill this vehicle')).toBeVisible()
   await expect(app.getButton('Confirm and scan arm')).toBeHidden()

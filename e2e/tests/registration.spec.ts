@@ -1,7 +1,7 @@
 import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
-import { fillVehicleForm, listStationVehicles, takePhotos } from '../support/registration'
+import { fillVehicleForm, listStationVehicles, takePhotos } from '../support/registrationSteps'
 import { generateSuffix, generateTagPayload } from '../support/Station'
 
 test.beforeEach(async ({ app, station }) => {

@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import type { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
-import { failSecondUpload, fillVehicleForm, listStationVehicles, takePhotos } from '../support/registration'
+import { failSecondUpload, fillVehicleForm, listStationVehicles, takePhotos } from '../support/registrationSteps'
 import { generateSuffix, generateTagPayload, type Station } from '../support/Station'
 
 const startDraft = async (app: AppDriver, station: Station, photoCount: number) => {

@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
 import type { Station } from '../support/Station'
-import { openVehicleRow } from '../support/vehicleScreens'
+import { openVehicleRow } from '../support/vehicleSteps'
 
 const fetchStatus = async (station: Station, { id }: api.VehicleDetail) =>
   (await api.getVehicle({ client: station.admin.client, path: { vehicle_id: id } })).data.status

@@ -2,9 +2,9 @@ import * as api from '@/services/generated'
 
 import type { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
-import { listStationVehicles, PHOTO_UPLOAD_PATH } from '../support/registration'
+import { listStationVehicles, PHOTO_UPLOAD_PATH } from '../support/registrationSteps'
 import { Station } from '../support/Station'
-import { openAdminVehicle } from '../support/vehicleScreens'
+import { openAdminVehicle } from '../support/vehicleSteps'
 
 const openEditForm = async (app: AppDriver, station: Station, vehicle: api.VehicleDetail) => {
   await app.open(await station.getStaff('registrar'))

@@ -2,7 +2,7 @@ import * as api from '@/services/generated'
 
 import { expect, test } from '../support/fixtures'
 import { generateSuffix, generateTagPayload, type Station } from '../support/Station'
-import { openAdminVehicle, openVehicleRow } from '../support/vehicleScreens'
+import { openAdminVehicle, openVehicleRow, suspendVehicle } from '../support/vehicleSteps'
 
 const fetchScanResult = async (station: Station, scannedCode: string) =>
   (await api.scanVehicle({ client: station.admin.client, query: { scannedCode } })).data.result
@@ -47,7 +47,7 @@ test('a link from Overview replaces the earlier search with its filter', async (
   await expect(app.page.getByRole('searchbox')).toHaveValue('')
 })
 
-test('an Admin suspends a vehicle and reinstates it', async ({ app, station }) => {
+test('an Admin suspends a vehicle', async ({ app, station }) => {
   const { regNumber, tagShortCode } = await station.createApprovedVehicle()
   await app.open(station.admin)
   await openAdminVehicle(app, regNumber)
@@ -57,11 +57,19 @@ test('an Admin suspends a vehicle and reinstates it', async ({ app, station }) =
   await app.pressButton('Suspend vehicle')
   await expect(app.getText('Suspended: Unsafe cylinder')).toBeVisible()
   expect(await fetchScanResult(station, tagShortCode)).toBe('suspended')
+})
+
+test('an Admin reinstates a suspended vehicle', async ({ app, station }) => {
+  const vehicle = await station.createApprovedVehicle()
+  await suspendVehicle(station, vehicle)
+  await app.open(station.admin)
+  await openAdminVehicle(app, vehicle.regNumber)
 
   await app.pressButton('Reinstate')
   await app.confirmDialog('Reinstate')
+
   await expect(app.getButton('Suspend')).toBeVisible()
-  expect(await fetchScanResult(station, tagShortCode)).toBe('approved')
+  expect(await fetchScanResult(station, vehicle.tagShortCode)).toBe('approved')
 })
 
 test('a registrar finds a vehicle by number and replaces its lost tag', async ({ app, station }) => {

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 
@@ -6,7 +5,8 @@ import { useDevice } from '@/device/DeviceContext'
 import type { VehicleDetail } from '@/services/generated'
 import type { UploadContext, UploadProgress } from '@/services/photoSync'
 
-import { type ApiMutation, useApiMutation } from './useApiMutation'
+import type { ApiMutation } from './useApiMutation'
+import { useVehicleMutation } from './useVehicles'
 
 export interface UploadMutation<Input> extends ApiMutation<VehicleDetail, Input> {
   /** Null until the current attempt reaches its first photo. */
@@ -18,22 +18,15 @@ export const useUploadMutation = <Input>(
   saveVehicle: (input: Input, context: UploadContext) => Promise<VehicleDetail>,
 ): UploadMutation<Input> => {
   const { photos: photoFiles, keepScreenAwake } = useDevice()
-  const queryClient = useQueryClient()
   const [progress, setProgress] = useState<UploadProgress | null>(null)
   const abortController = useRef<AbortController>(null)
 
-  const mutation = useApiMutation(
-    async (input: Input) => {
-      Keyboard.dismiss()
-      setProgress(null)
-      abortController.current = new AbortController()
-      const { signal } = abortController.current
-      const vehicle = await saveVehicle(input, { photoFiles, signal, onProgress: setProgress })
-      queryClient.setQueryData(['vehicles', 'detail', vehicle.id], vehicle)
-      return vehicle
-    },
-    ['vehicle'],
-  )
+  const mutation = useVehicleMutation((input: Input) => {
+    Keyboard.dismiss()
+    setProgress(null)
+    abortController.current = new AbortController()
+    return saveVehicle(input, { photoFiles, signal: abortController.current.signal, onProgress: setProgress })
+  })
 
   useEffect(() => () => abortController.current?.abort(), [])
   useEffect(() => (mutation.isPending ? keepScreenAwake() : undefined), [mutation.isPending, keepScreenAwake])

@@ -1,3 +1,4 @@
+import { getErrorCode } from './ApiError'
 import * as api from './generated'
 
 export const listVehicles = async (query: api.ListVehiclesData['query']): Promise<api.ListVehiclesResponse> =>
@@ -31,3 +32,5 @@ export const reinstateVehicle = async (
 
 export const replaceVehicleTag = async (vehicleId: string, body: api.VehicleTagRequest): Promise<api.VehicleDetail> =>
   (await api.replaceVehicleTag({ path: { vehicle_id: vehicleId }, body })).data
+
+export const isStaleVersionError = (error: unknown): boolean => getErrorCode(error) === 'stale_version'

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
-import { buildEmptyValues, type VehicleFields, type VehicleFormValues } from '@/services/vehicleForm'
 import { hasChanges } from '@/utils/changes'
 import { generateClientKey } from '@/utils/clientKey'
 import type { FormPhoto } from '@/utils/formPhotos'
+import { buildEmptyValues, type VehicleFields, type VehicleFormValues } from '@/services/vehicleFormRules'
 
 export interface DraftTag {
   /** The payload, or the short code if that was typed offline. */
@@ -55,12 +55,20 @@ export const restoreDrafts = async (): Promise<void> => {
   await useDraftStore.persist.rehydrate()
 }
 
-/** Changes the state at once, and resolves when it is stored. */
+/** Separate from the drafts, because each change of their store is another write. */
+export const useDraftStorageStore = create(() => ({ hasSaveFailed: false }))
+
+/** Changes the state at once, and resolves after the write. Full storage must not prevent a submission. */
 const saveState = async (getNewState: (state: DraftState) => Partial<DraftState>): Promise<void> => {
   if (!useDraftStore.persist.hasHydrated()) {
     throw new Error('the draft store is not hydrated, so a write would overwrite the stored drafts')
   }
-  await useDraftStore.setState(getNewState)
+  try {
+    await useDraftStore.setState(getNewState)
+    useDraftStorageStore.setState({ hasSaveFailed: false })
+  } catch {
+    useDraftStorageStore.setState({ hasSaveFailed: true })
+  }
 }
 
 export const getDraft = ({ drafts }: DraftState, draftId: string | null): Draft | undefined =>

@@ -13,9 +13,14 @@ const roundDownToGrams = (kilograms: BigNumber): string => kilograms.decimalPlac
 export const calculateMaxQuantityKg = (cylinderKg: string): string =>
   roundDownToGrams(new BigNumber(cylinderKg).times(MAX_CAPACITY_RATIO))
 
-/** Returns the quantity that `availableMinor` pays for. */
-export const calculateAffordableKg = (availableMinor: number, pricePerKgMinor: number): string =>
-  roundDownToGrams(new BigNumber(availableMinor).dividedBy(pricePerKgMinor))
+/** Returns the quantity that `availableMinor` pays for, in whole kilograms if those exceed any fill of the cylinder. */
+export const calculateAffordableKg = (availableMinor: number, pricePerKgMinor: number, cylinderKg: string): string => {
+  const kilograms = new BigNumber(availableMinor).dividedBy(pricePerKgMinor)
+  const wholeKilograms = kilograms.integerValue(BigNumber.ROUND_DOWN)
+  return wholeKilograms.isGreaterThan(calculateMaxQuantityKg(cylinderKg))
+    ? wholeKilograms.toFixed()
+    : roundDownToGrams(kilograms)
+}
 
 /** A typed fill quantity: more than zero and at most `maxQuantityKg`. Yields a decimal string. */
 export const buildFillQuantitySchema = (maxQuantityKg: string): z.ZodType<string, string> =>

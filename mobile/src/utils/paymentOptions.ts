@@ -3,9 +3,7 @@ import type { Option } from '@/components/OptionSheet'
 import { t } from '@/lang/i18n'
 import type { PaymentType, ScannedAccount } from '@/services/generated'
 
-import { calculateAffordableKg } from './fillQuantity'
 import { type Currency, formatMoney } from './money'
-import { formatKilograms } from './quantity'
 
 const PAYMENT_TYPES: PaymentType[] = ['cash', 'advance', 'credit']
 
@@ -46,11 +44,3 @@ export const buildPaymentOption = (
 
 export const buildPaymentOptions = (context: PaymentContext): Required<Option<PaymentType>>[] =>
   PAYMENT_TYPES.map((paymentType) => buildPaymentOption(paymentType, context))
-
-/** The funds of `account`, as money and as kilograms at `pricePerKgMinor`. */
-export const formatAvailableFunds = (account: ScannedAccount, pricePerKgMinor: number, currency: Currency): string =>
-  t(account.availableMinor > 0 ? 'fill.payment.availableFunds' : 'fill.payment.noFunds', {
-    kind: t(`common.paymentTypes.${account.kind}`),
-    amount: formatMoney(account.availableMinor, currency),
-    quantity: formatKilograms(calculateAffordableKg(account.availableMinor, pricePerKgMinor)),
-  })

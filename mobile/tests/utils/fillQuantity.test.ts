@@ -11,9 +11,14 @@ it.each([
 it.each([
   [300_000, 50_000, '6'],
   [200_000, 30_000, '6.666'],
-])('converts funds of %i at a price of %i to %s kg', (availableMinor, pricePerKgMinor, expected) => {
-  expect(calculateAffordableKg(availableMinor, pricePerKgMinor)).toBe(expected)
-})
+  [795_000, 50_000, '15.9'],
+  [849_950, 50_000, '16'],
+])(
+  'converts funds of %i at a price of %i to %s kg for a 14 kg cylinder',
+  (availableMinor, pricePerKgMinor, expected) => {
+    expect(calculateAffordableKg(availableMinor, pricePerKgMinor, '14')).toBe(expected)
+  },
+)
 
 it.each([
   ['15.4', '15.4'],

@@ -1,4 +1,4 @@
-import { buildPaymentOption, buildPaymentOptions, formatAvailableFunds } from '@/utils/paymentOptions'
+import { buildPaymentOption, buildPaymentOptions } from '@/utils/paymentOptions'
 
 const currency = { code: 'NGN', exponent: 2 }
 const account = { name: 'Metro Cabs', kind: 'advance', availableMinor: 300_000 } as const
@@ -22,11 +22,4 @@ it('names the missing kind of account', () => {
     disabled: true,
     description: 'This vehicle has no credit account',
   })
-})
-
-it.each([
-  [300_000, 'Advance left: ₦3,000.00\nEnough for 6 kg'],
-  [0, 'Advance used up. The driver must pay cash.'],
-])('describes funds of %i', (availableMinor, expected) => {
-  expect(formatAvailableFunds({ ...account, availableMinor }, 50_000, currency)).toBe(expected)
 })

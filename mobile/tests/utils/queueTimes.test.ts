@@ -13,8 +13,8 @@ it.each([
 
 it.each([
   ['2027-01-08T12:02:00Z', 'just now'],
-  ['2027-01-08T11:49:00Z', '11 min'],
-  ['2027-01-08T10:55:00Z', '1 h 5 min'],
+  ['2027-01-08T11:49:00Z', '11\u00a0min'],
+  ['2027-01-08T10:55:00Z', '1\u00a0h 5\u00a0min'],
 ])('formats the wait since %s as %s', (enteredAt, expected) => {
   expect(formatWaitDuration(enteredAt, NOW)).toBe(expected)
 })

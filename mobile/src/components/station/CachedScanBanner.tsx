@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import Banner from '@/components/Banner'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { t } from '@/lang/i18n'
-import { spacing } from '@/theme/layout'
 import { formatAge } from '@/utils/dates'
 
 interface CachedScanBannerProps {
@@ -15,11 +13,7 @@ interface CachedScanBannerProps {
 const CachedScanBanner = ({ cachedAt }: CachedScanBannerProps): ReactNode => {
   const text = t('gate.offlineScan', { age: formatAge(cachedAt, useCurrentTime()) })
 
-  return <Banner tone="warning" icon="cloud-off-outline" text={text} isAnnounced style={styles.banner} />
+  return <Banner tone="warning" icon="cloud-off-outline" text={text} isAnnounced isFullWidth />
 }
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0, paddingHorizontal: spacing.lg },
-})
 
 export default CachedScanBanner

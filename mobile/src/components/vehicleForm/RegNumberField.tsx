@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import FormTextField from '@/components/FormTextField'
-import { type OwnVehicle, useRegNumberAvailability } from '@/hooks/useRegNumberAvailability'
 import { t } from '@/lang/i18n'
-import { regNumberSchema } from '@/services/vehicleForm'
+import { regNumberSchema } from '@/services/vehicleFormRules'
 
+import { type OwnVehicle, useRegNumberAvailability } from './useRegNumberAvailability'
 import type { VehicleForm } from './VehicleForm'
 
 interface RegNumberFieldProps {

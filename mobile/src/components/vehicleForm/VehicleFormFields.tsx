@@ -1,24 +1,21 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import DateField from '@/components/DateField'
 import FormTextField from '@/components/FormTextField'
 import SectionTitle from '@/components/SectionTitle'
 import type { PhotoEditor } from '@/hooks/usePhotoEditor'
-import type { OwnVehicle } from '@/hooks/useRegNumberAvailability'
 import { t } from '@/lang/i18n'
 import type { UploadProgress } from '@/services/photoSync'
-import { layout, spacing } from '@/theme/layout'
+import { layout } from '@/theme/layout'
 
 import AccountField from './AccountField'
+import CylinderFields from './CylinderFields'
 import PhotoField from './PhotoField'
 import RegNumberField from './RegNumberField'
+import type { OwnVehicle } from './useRegNumberAvailability'
 import type { VehicleForm } from './VehicleForm'
 import VehicleTypePicker from './VehicleTypePicker'
-
-/** The width, at the default font scale, below which the cylinder fields go on separate lines. */
-const MIN_CYLINDER_FIELD_WIDTH = 165
 
 interface VehicleFormFieldsProps extends PropsWithChildren {
   form: VehicleForm
@@ -38,11 +35,6 @@ const VehicleFormFields = ({
   children,
 }: VehicleFormFieldsProps): ReactNode => {
   const { control, setFocus } = form
-  const cylinderFieldStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_CYLINDER_FIELD_WIDTH * useWindowDimensions().fontScale,
-  }
 
   return (
     <View style={[layout.stack, isSubmitting && styles.locked]}>
@@ -63,32 +55,7 @@ const VehicleFormFields = ({
         returnKeyType="next"
         onSubmitEditing={() => setFocus('cylinderKg')}
       />
-      <View style={styles.cylinderFields}>
-        <FormTextField
-          control={control}
-          name="cylinderKg"
-          label={t('registration.fields.cylinderKg')}
-          suffix={t('common.kilogramUnit')}
-          inputMode="decimal"
-          returnKeyType="done"
-          style={cylinderFieldStyle}
-        />
-        <Controller
-          control={control}
-          name="cylinderTestDueOn"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('registration.fields.cylinderTestDueOn')}
-              helperText={field.value ? undefined : t('registration.optional')}
-              value={field.value}
-              errorText={fieldState.error?.message}
-              onChange={field.onChange}
-              onClear={() => field.onChange(null)}
-              style={cylinderFieldStyle}
-            />
-          )}
-        />
-      </View>
+      <CylinderFields form={form} />
 
       <PhotoField editor={photoEditor} progress={progress} />
 
@@ -126,7 +93,6 @@ const VehicleFormFields = ({
 
 const styles = StyleSheet.create({
   locked: { pointerEvents: 'none' },
-  cylinderFields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 })
 
 export default VehicleFormFields

@@ -8,6 +8,7 @@ import { useDevice } from '@/device/DeviceContext'
 import { t } from '@/lang/i18n'
 import { size, spacing } from '@/theme/layout'
 import { showToast } from '@/utils/toast'
+import { formatPhone } from '@/utils/vehicleText'
 
 interface OwnerPhoneRowProps {
   name: string
@@ -26,7 +27,7 @@ const OwnerPhoneRow = ({ name, phone }: OwnerPhoneRowProps): ReactNode => {
       </Text>
       <Icon name="phone" color="primary" size={18} />
       <Text weight="medium" color="primary" style={styles.value}>
-        {phone}
+        {formatPhone(phone)}
       </Text>
     </Touchable>
   )

@@ -4,6 +4,7 @@ export const gate = {
   reject: 'Reject',
   scanNext: 'Scan next',
   offlineScan: 'Offline · last checked %{age}',
+  offlineInstruction: 'Let it in only if Allow succeeds',
   offlineCamera: 'Offline · only tags scanned before can be shown',
   testDueSoon: 'Cylinder test due %{date}. Remind the driver.',
   results: {
@@ -52,7 +53,7 @@ export const gate = {
     loadError: 'Couldn’t load today’s vehicles',
     allowed: 'Allowed',
     rejected: 'Rejected',
-    departureHint: 'Did a vehicle leave without filling? Tap it below.',
+    departureHint: 'If a vehicle left without filling, tap it.',
     listTitle: 'Latest first',
     emptyTitle: 'No vehicles yet today',
     emptyMessage: 'Each vehicle that is allowed in or rejected is listed here.',

@@ -44,7 +44,6 @@ export const vehicles = {
   detail: {
     title: 'Vehicle',
     suspendReason: 'Suspended: %{reason}',
-    editAndResubmit: 'Edit and submit again',
     review: 'Review registration',
   },
   suspension: {

@@ -29,7 +29,13 @@ const GateCardScreen = ({ navigation, route }: StackScreenProps<'GateCard'>): Re
     <Screen title={t('gate.title')} showsLocation isModal>
       {cachedAt !== null && <CachedScanBanner cachedAt={cachedAt} />}
       {scan.vehicle ? (
-        <GateDecisionView scan={scan} vehicle={scan.vehicle} onDecided={showDecision} onClose={closeCard} />
+        <GateDecisionView
+          scan={scan}
+          vehicle={scan.vehicle}
+          isCached={cachedAt !== null}
+          onDecided={showDecision}
+          onClose={closeCard}
+        />
       ) : (
         <ScrollContent footer={<Button size="large" label={t('gate.scanNext')} onPress={closeCard} />}>
           <GateResultCard result={scan.result}>

@@ -1,3 +1,4 @@
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -19,11 +20,12 @@ import GateVehicleDetails from './GateVehicleDetails'
 interface GateDecisionViewProps {
   scan: VehicleScan
   vehicle: ScannedVehicle
+  isCached: boolean
   onDecided: (entry: GateEntrySummary) => void
   onClose: () => void
 }
 
-const GateDecisionView = ({ scan, vehicle, onDecided, onClose }: GateDecisionViewProps): ReactNode => {
+const GateDecisionView = ({ scan, vehicle, isCached, onDecided, onClose }: GateDecisionViewProps): ReactNode => {
   const { submit, isPending, isUnconfirmed, error, reset } = useCreateGateEntry(vehicle.id, useActiveLocation().id)
   const [result, setResult] = useState<GateResult>(scan.result)
   const [lastInput, setLastInput] = useState<GateDecisionInput>()
@@ -80,13 +82,13 @@ const GateDecisionView = ({ scan, vehicle, onDecided, onClose }: GateDecisionVie
   return (
     <>
       <ScrollContent footer={footer}>
-        <GateResultCard result={result}>
+        <GateResultCard result={result} isCached={isCached}>
           <GateVehicleDetails vehicle={vehicle} result={result} enteredAt={scan.gateEntry?.at} />
         </GateResultCard>
       </ScrollContent>
       {isSheetOpen && (
         <ReasonSheet
-          title={t('gate.rejection.title', { regNumber: vehicle.regNumber })}
+          title={t('gate.rejection.title', { regNumber: preventHyphenBreaks(vehicle.regNumber) })}
           subtitle={t('gate.rejection.subtitle')}
           commonReasons={listRejectionReasons(result)}
           submitLabel={t('gate.rejection.submit')}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 
 import Banner from '@/components/Banner'
 import ScanView from '@/components/scan/ScanView'
@@ -16,6 +16,11 @@ const GateScanScreen = ({ navigation, route }: HomeScreenProps<'GateScan'>): Rea
   const { lookUpVehicle } = useScanLookup()
   const lastDecision = route.params?.lastDecision
   useScreenAwake()
+
+  // The last decision does not apply to another location.
+  useEffect(() => {
+    navigation.setParams({ lastDecision: undefined })
+  }, [navigation, location.id])
 
   const openCard = async (code: string): Promise<undefined> => {
     const lookup = await lookUpVehicle(code, location.id)

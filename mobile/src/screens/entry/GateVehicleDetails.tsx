@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import Banner from '@/components/Banner'
 import DetailRow from '@/components/DetailRow'
-import VehicleIdentity from '@/components/station/VehicleIdentity'
+import PhotoAndPlate from '@/components/station/PhotoAndPlate'
 import { t } from '@/lang/i18n'
 import type { ScannedVehicle } from '@/services/generated'
 import { formatDate, formatRecentTime } from '@/utils/dates'
@@ -21,7 +21,7 @@ const GateVehicleDetails = ({ vehicle, result, enteredAt }: GateVehicleDetailsPr
   const formatLocalTime = (instant: string): string => capitalizeText(formatRecentTime(instant, vehicle.timeZone))
 
   return (
-    <VehicleIdentity vehicle={vehicle}>
+    <PhotoAndPlate vehicle={vehicle}>
       {cylinderTestDueOn !== null && cylinderTestStatus === 'due_soon' && (
         <Banner tone="warning" text={t('gate.testDueSoon', { date: formatDate(cylinderTestDueOn) })} />
       )}
@@ -42,7 +42,7 @@ const GateVehicleDetails = ({ vehicle, result, enteredAt }: GateVehicleDetailsPr
         label={t('gate.details.lastFill')}
         value={lastFillAt ? formatLocalTime(lastFillAt) : t('gate.details.noFill')}
       />
-    </VehicleIdentity>
+    </PhotoAndPlate>
   )
 }
 

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react'
 
 import Screen from '@/components/Screen'
 import CachedScanBanner from '@/components/station/CachedScanBanner'
-import { useFillContext } from '@/hooks/useFillContext'
 import { cacheReceipt } from '@/hooks/useReceipts'
 import { useScreenAwake } from '@/hooks/useScreenAwake'
 import { t } from '@/lang/i18n'
@@ -12,6 +11,7 @@ import type { ReceiptDetail } from '@/services/generated'
 import { useIsOffline } from '@/stores/connectionStore'
 
 import FillForm from './fill/FillForm'
+import { useFillContext } from './fill/useFillContext'
 import VehicleStep from './fill/VehicleStep'
 
 const FillScreen = ({ navigation, route }: StackScreenProps<'Fill'>): ReactNode => {

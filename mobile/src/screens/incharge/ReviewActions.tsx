@@ -1,3 +1,4 @@
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -48,7 +49,7 @@ const ReviewActions = ({ regNumber, disabled, isSubmitting, onApprove, onReject 
       />
       {isRejecting && (
         <ReasonSheet
-          title={t('review.rejection.title', { regNumber })}
+          title={t('review.rejection.title', { regNumber: preventHyphenBreaks(regNumber) })}
           subtitle={t('review.rejection.subtitle')}
           commonReasons={COMMON_REASONS}
           submitLabel={t('review.rejection.submit')}

@@ -5,8 +5,8 @@ import Screen from '@/components/Screen'
 import { usePendingCount, usePendingQueue } from '@/hooks/useReview'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
-import { findNextReviewId } from '@/utils/reviewQueue'
 
+import { findNextReviewId } from './reviewQueue'
 import VehicleReview from './VehicleReview'
 
 /** How long the next vehicle ignores decisions, so that the second tap of a double tap cannot approve it. */

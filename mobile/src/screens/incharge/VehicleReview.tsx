@@ -2,26 +2,24 @@ import type { ReactNode } from 'react'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
-import QueryView from '@/components/QueryView'
+import OfflineBanner from '@/components/OfflineBanner'
+import QueryPlaceholder from '@/components/QueryPlaceholder'
 import ScrollContent from '@/components/ScrollContent'
-import Skeleton from '@/components/Skeleton'
 import VehicleFieldsCard from '@/components/vehicles/VehicleFieldsCard'
 import VehicleSummaryCard from '@/components/vehicles/VehicleSummaryCard'
-import { useVehicleSnapshot } from '@/hooks/useReview'
 import { useVehicleMutation } from '@/hooks/useVehicles'
 import { t } from '@/lang/i18n'
-import { getErrorCode, getErrorText } from '@/services/ApiError'
+import { getErrorText } from '@/services/ApiError'
 import type { VehicleReasonRequest, VehicleVersionRequest } from '@/services/generated'
 import * as VehicleService from '@/services/VehicleService'
 import { showToast } from '@/utils/toast'
 
 import PreviousReviewCard from './PreviousReviewCard'
 import ReviewActions from './ReviewActions'
+import { useVehicleSnapshot } from './useVehicleSnapshot'
 
 /** A decision with a `reason` is a rejection. */
 type Decision = VehicleVersionRequest | VehicleReasonRequest
-
-const isVersionConflict = (error: Error | null): boolean => getErrorCode(error) === 'stale_version'
 
 interface VehicleReviewProps {
   vehicleId: string
@@ -36,7 +34,11 @@ const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewPr
   const { submit, isPending, error, reset } = useVehicleMutation((body: Decision) =>
     'reason' in body ? VehicleService.rejectVehicle(vehicleId, body) : VehicleService.approveVehicle(vehicleId, body),
   )
-  const needsReload = isStale || isVersionConflict(error)
+  const needsReload = isStale || VehicleService.isStaleVersionError(error)
+
+  if (!vehicle) {
+    return <QueryPlaceholder query={query} errorTitle={t('review.loadError')} />
+  }
 
   const submitDecision = (decision: Decision): void =>
     submit(decision, {
@@ -45,14 +47,14 @@ const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewPr
         onDone()
       },
       onError: (submitError) => {
-        if (!isVersionConflict(submitError)) {
+        if (!VehicleService.isStaleVersionError(submitError)) {
           showToast(getErrorText(submitError), 'error')
         }
       },
     })
 
   const footer =
-    vehicle?.status === 'pending' ? (
+    vehicle.status === 'pending' ? (
       <>
         {needsReload && (
           <Banner
@@ -75,21 +77,14 @@ const VehicleReview = ({ vehicleId, hasNext, isLocked, onDone }: VehicleReviewPr
     )
 
   return (
-    <QueryView query={query} errorTitle={t('review.loadError')}>
-      {() =>
-        vehicle ? (
-          <ScrollContent footer={footer}>
-            {vehicle.previousReview && <PreviousReviewCard review={vehicle.previousReview} />}
-            <VehicleSummaryCard vehicle={vehicle} />
-            <VehicleFieldsCard vehicle={vehicle} />
-          </ScrollContent>
-        ) : (
-          <ScrollContent>
-            <Skeleton />
-          </ScrollContent>
-        )
-      }
-    </QueryView>
+    <>
+      <OfflineBanner query={query} />
+      <ScrollContent footer={footer}>
+        {vehicle.previousReview && <PreviousReviewCard review={vehicle.previousReview} />}
+        <VehicleSummaryCard vehicle={vehicle} />
+        <VehicleFieldsCard vehicle={vehicle} />
+      </ScrollContent>
+    </>
   )
 }
 

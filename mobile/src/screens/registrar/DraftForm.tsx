@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
@@ -8,7 +7,6 @@ import ScrollContent from '@/components/ScrollContent'
 import SubmitProgress from '@/components/vehicleForm/SubmitProgress'
 import VehicleFormFields from '@/components/vehicleForm/VehicleFormFields'
 import { useDevice } from '@/device/DeviceContext'
-import { useDraftDeletion } from '@/hooks/useDrafts'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { usePhotoEditor } from '@/hooks/usePhotoEditor'
 import { useUploadMutation } from '@/hooks/useUploadMutation'
@@ -17,14 +15,14 @@ import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
 import { type ApiErrorCode, getErrorCode } from '@/services/ApiError'
 import * as DraftService from '@/services/DraftService'
-import { type VehicleFields, vehicleFormSchema } from '@/services/vehicleForm'
 import { useIsOffline } from '@/stores/connectionStore'
-import { type Draft, hasContent } from '@/stores/draftStore'
-import { spacing } from '@/theme/layout'
+import { type Draft, hasContent, useDraftStorageStore } from '@/stores/draftStore'
 import { joinDetails } from '@/utils/text'
+import { type VehicleFields, vehicleFormSchema } from '@/services/vehicleFormRules'
 
 import DraftNotice from './DraftNotice'
 import { useDraftAutosave } from './useDraftAutosave'
+import { useDraftDeletion } from './useDrafts'
 
 const UNUSABLE_TAG_CODES: ApiErrorCode[] = ['tag_already_linked', 'tag_revoked', 'unrecognised_code']
 
@@ -43,7 +41,8 @@ const DraftForm = ({ draft, navigation }: DraftFormProps): ReactNode => {
   const { playHaptics } = useDevice()
   const isOffline = useIsOffline()
   const form = useZodForm(vehicleFormSchema, draft.values)
-  const { hasSaveFailed } = useDraftAutosave(draft.id, form)
+  useDraftAutosave(draft.id, form)
+  const hasSaveFailed = useDraftStorageStore((storage) => storage.hasSaveFailed)
   const photoEditor = usePhotoEditor(draft.photos, DraftService.buildPhotoUpdater(draft.id), draft.id)
   const { submit, isPending, progress } = useUploadMutation((fields: VehicleFields, context) =>
     DraftService.submitDraft(draft, fields, context),
@@ -81,7 +80,7 @@ const DraftForm = ({ draft, navigation }: DraftFormProps): ReactNode => {
           : undefined
       }
     >
-      {hasSaveFailed && <Banner tone="error" text={t('registration.form.saveError')} style={styles.banner} />}
+      {hasSaveFailed && <Banner tone="error" text={t('registration.form.saveError')} isFullWidth />}
       {isOffline && !hasSaveFailed && (
         <Banner
           tone="warning"
@@ -91,7 +90,7 @@ const DraftForm = ({ draft, navigation }: DraftFormProps): ReactNode => {
             label: t('registration.scanNext'),
             onPress: () => navigation.popTo('Home', { screen: 'RegistrationScan' }),
           }}
-          style={styles.banner}
+          isFullWidth
         />
       )}
       <ScrollContent
@@ -122,9 +121,5 @@ const DraftForm = ({ draft, navigation }: DraftFormProps): ReactNode => {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0, paddingHorizontal: spacing.lg },
-})
 
 export default DraftForm

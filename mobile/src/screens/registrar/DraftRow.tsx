@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native'
 
 import IconButton from '@/components/IconButton'
 import ListRow from '@/components/ListRow'
+import StatusPill from '@/components/StatusPill'
 import FormPhotoImage from '@/components/vehicleForm/FormPhotoImage'
 import VehiclePhoto from '@/components/vehicles/VehiclePhoto'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
-import { useDraftDeletion } from '@/hooks/useDrafts'
 import { t } from '@/lang/i18n'
 import type { Draft } from '@/stores/draftStore'
 import { layout, radius, spacing } from '@/theme/layout'
 import { formatAge } from '@/utils/dates'
 import { getUnsentFileNames, getVisiblePhotos } from '@/utils/formPhotos'
 import { normalizeRegNumber } from '@/utils/vehicleText'
+
+import { useDraftDeletion } from './useDrafts'
 
 interface DraftRowProps {
   draft: Draft
@@ -32,6 +34,7 @@ const DraftRow = ({ draft }: DraftRowProps): ReactNode => {
       <View style={layout.fill}>
         <ListRow
           title={title}
+          titleVariant="plate"
           subtitle={
             unsentCount > 0
               ? t('registration.drafts.unsentPhotos', { count: unsentCount })
@@ -43,6 +46,7 @@ const DraftRow = ({ draft }: DraftRowProps): ReactNode => {
               {firstPhoto && <FormPhotoImage photo={firstPhoto} style={[StyleSheet.absoluteFill, styles.photo]} />}
             </View>
           }
+          trailing={<StatusPill tone="neutral" label={t('registration.drafts.status')} />}
           onPress={() => navigation.navigate('RegistrationForm', { draftId: draft.id })}
         />
       </View>

@@ -9,7 +9,7 @@ import { t } from '@/lang/i18n'
 import type { VehicleScan } from '@/services/generated'
 import { formatRecentTime } from '@/utils/dates'
 
-import VehicleIdentity from './VehicleIdentity'
+import VehicleStatusCard from './VehicleStatusCard'
 
 interface LinkedTagSheetProps {
   lookup: ScanLookup<VehicleScan>
@@ -42,7 +42,7 @@ const LinkedTagSheet = ({ lookup: { scan, cachedAt }, onClose }: LinkedTagSheetP
           text={t('common.offlineSince', { time: formatRecentTime(cachedAt) })}
         />
       )}
-      <VehicleIdentity vehicle={vehicle} />
+      <VehicleStatusCard vehicle={vehicle} />
       {!isInUserLocations && <Banner tone="info" text={t('registration.scan.otherLocation')} />}
       {isInUserLocations && cachedAt === null && (
         <>

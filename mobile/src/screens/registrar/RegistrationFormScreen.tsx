@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react'
 
-import { useDraft } from '@/hooks/useDrafts'
 import type { StackScreenProps } from '@/navigation/routes'
 
 import DraftForm from './DraftForm'
+import { useDraft } from './useDrafts'
 
 const RegistrationFormScreen = ({ navigation, route }: StackScreenProps<'RegistrationForm'>): ReactNode => {
   const storedDraft = useDraft(route.params.draftId)

@@ -4,13 +4,14 @@ import Banner from '@/components/Banner'
 import ScanView from '@/components/scan/ScanView'
 import Screen from '@/components/Screen'
 import type { CodeHandler } from '@/hooks/useCodeSubmission'
-import { useDraft } from '@/hooks/useDrafts'
-import { useTagLookup } from '@/hooks/useTagLookup'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
 import { updateDraft } from '@/stores/draftStore'
 import { showToast } from '@/utils/toast'
 import { normalizeRegNumber } from '@/utils/vehicleText'
+
+import { useDraft } from './useDrafts'
+import { useTagLookup } from './useTagLookup'
 
 /** Gives a draft another tag, after the server refused its own. */
 const RegistrationRescanScreen = ({ navigation, route }: StackScreenProps<'RegistrationRescan'>): ReactNode => {

@@ -5,10 +5,8 @@ import ScanView from '@/components/scan/ScanView'
 import Screen from '@/components/Screen'
 import { useDevice } from '@/device/DeviceContext'
 import type { CodeHandler } from '@/hooks/useCodeSubmission'
-import { usePickerRecovery } from '@/hooks/useDrafts'
 import type { ScanLookup } from '@/hooks/useScanLookup'
 import { useActiveLocation, useCurrentUser } from '@/hooks/useSession'
-import { useTagLookup } from '@/hooks/useTagLookup'
 import { t } from '@/lang/i18n'
 import type { HomeScreenProps } from '@/navigation/routes'
 import type { VehicleScan } from '@/services/generated'
@@ -16,6 +14,8 @@ import { useIsOffline } from '@/stores/connectionStore'
 import { createDraft } from '@/stores/draftStore'
 
 import LinkedTagSheet from './LinkedTagSheet'
+import { usePickerRecovery } from './useDrafts'
+import { useTagLookup } from './useTagLookup'
 
 const RegistrationScanScreen = ({ navigation }: HomeScreenProps<'RegistrationScan'>): ReactNode => {
   usePickerRecovery()

@@ -6,14 +6,14 @@ import Screen from '@/components/Screen'
 import ScrollContent from '@/components/ScrollContent'
 import StateView from '@/components/StateView'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { useDraftList } from '@/hooks/useDrafts'
 import { useVehicle } from '@/hooks/useVehicles'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
 import type { VehicleStatus } from '@/services/generated'
 import type { Tone } from '@/theme/colors'
 
-import VehicleIdentity from './VehicleIdentity'
+import { useDraftList } from './useDrafts'
+import VehicleStatusCard from './VehicleStatusCard'
 
 const APPEARANCES: Record<VehicleStatus, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'check', tone: 'success' },
@@ -30,6 +30,10 @@ const RegistrationSuccessScreen = ({ navigation, route }: StackScreenProps<'Regi
   const status = vehicle?.status ?? 'pending'
   const title = t(`registration.success.${status}.title`)
   useAnnouncement(title)
+  const isTestOverdue = vehicle?.cylinderTestStatus === 'overdue' && (status === 'pending' || status === 'approved')
+  const messageKey = isTestOverdue
+    ? 'registration.success.testOverdue'
+    : (`registration.success.${status}.message` as const)
 
   return (
     <Screen title={t('registration.success.title')} subtitle={vehicle?.locationName} isModal>
@@ -56,7 +60,7 @@ const RegistrationSuccessScreen = ({ navigation, route }: StackScreenProps<'Regi
         <StateView
           {...APPEARANCES[status]}
           title={title}
-          message={t(`registration.success.${status}.message`, { regNumber, reason: vehicle?.rejectReason })}
+          message={t(messageKey, { regNumber, reason: vehicle?.rejectReason })}
         >
           {status === 'rejected' && (
             <Button
@@ -67,7 +71,7 @@ const RegistrationSuccessScreen = ({ navigation, route }: StackScreenProps<'Regi
             />
           )}
         </StateView>
-        {vehicle && <VehicleIdentity vehicle={vehicle} />}
+        {vehicle && <VehicleStatusCard vehicle={vehicle} />}
       </ScrollContent>
     </Screen>
   )

@@ -7,7 +7,6 @@ import Screen from '@/components/Screen'
 import SearchField from '@/components/SearchField'
 import SectionTitle from '@/components/SectionTitle'
 import StateView from '@/components/StateView'
-import { useDraftList } from '@/hooks/useDrafts'
 import { useSearchText } from '@/hooks/useSearchText'
 import { useVehicleCounts, useVehicleList } from '@/hooks/useVehicles'
 import { t } from '@/lang/i18n'
@@ -18,6 +17,7 @@ import { matchesVehicleSearch } from '@/utils/vehicleText'
 import DraftRow from './DraftRow'
 import SubmissionFilters from './SubmissionFilters'
 import SubmissionRow from './SubmissionRow'
+import { useDraftList } from './useDrafts'
 
 const SubmissionsScreen = ({ navigation }: HomeScreenProps<'Submissions'>): ReactNode => {
   const { text, setText, q } = useSearchText()

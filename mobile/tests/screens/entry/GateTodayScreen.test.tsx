@@ -25,3 +25,9 @@ it('offers no action for a filled or rejected vehicle', async () => {
   expect(await screen.findAllByText(/^KJA-/)).toHaveLength(2)
   expect(screen.queryByRole('button', { name: /KJA-/ })).toBeNull()
 })
+
+it('requests only the entries of the current business date', async () => {
+  await screen.findByText('EKY-093-QB')
+
+  expect(fakeApi.getRequests('GET', '/gate-entries')[0]?.query).toMatchObject({ today: 'true' })
+})

@@ -55,10 +55,10 @@ it('withdraws the question about leaving when the receipt arrives', async () => 
   await pressButton('Generate receipt')
   await screen.findByRole('button', { name: 'Generate receipt', busy: true })
   await pressButton('Back')
-  await screen.findByText('Leave without a receipt for EKY-093-QB?')
+  await screen.findByText('Leave EKY-093-QB without a receipt?')
 
   releaseResponse()
 
   expect(await screen.findByText(/^IKJ-\d{8}-0001$/)).toBeVisible()
-  expect(screen.queryByText(/^Leave without a receipt/)).toBeNull()
+  expect(screen.queryByText(/without a receipt/)).toBeNull()
 })

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { endSession, selectLocation } from '@/stores/sessionStore'
 
 import { fillVehicleForm, renderNewDraft, UNUSED_TAG } from '../../support/registration'
-import { fakeApi, fillField, pressButton, renderApp, restartApp, scanCode } from '../../support/renderApp'
+import { answerPicker, fakeApi, fillField, pressButton, renderApp, restartApp, scanCode } from '../../support/renderApp'
 
 it('sends nothing while a field is invalid', async () => {
   await renderNewDraft()
@@ -81,15 +81,34 @@ it('offers Settings when the camera is denied for a photo', async () => {
   expect(device.openSettings).toHaveBeenCalled()
 })
 
-it('says so when the draft cannot be stored', async () => {
-  await renderNewDraft()
-  const field = await screen.findByLabelText('Owner name')
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'))
+describe('while the storage is full', () => {
+  const setItem = jest.mocked(AsyncStorage.setItem)
+  const storeItem = setItem.getMockImplementation()
 
-  fireEvent.changeText(field, 'Metro Cabs Ltd')
+  beforeEach(async () => {
+    await renderApp({ role: 'registrar' })
+    setItem.mockImplementation(async (key, value) => {
+      if (key === 'fillgate.drafts') {
+        throw new Error('the disk is full')
+      }
+      await storeItem?.(key, value)
+    })
+    await scanCode(UNUSED_TAG)
+    await fillVehicleForm()
+  })
 
-  expect(await screen.findByText(/Couldn’t save this draft/)).toBeVisible()
-  expect(screen.queryByText(/draft saved/)).toBeNull()
+  afterEach(() => setItem.mockImplementation(storeItem))
+
+  it('reports that the draft is not saved', async () => {
+    expect(await screen.findByText(/Couldn’t save this draft/)).toBeVisible()
+    expect(screen.queryByText(/draft saved/)).toBeNull()
+  })
+
+  it('submits the draft', async () => {
+    await pressButton('Submit for approval')
+
+    expect(await screen.findByText('Submitted for approval')).toBeVisible()
+  })
 })
 
 it('asks for a new tag when the draft’s tag was replaced', async () => {
@@ -100,4 +119,26 @@ it('asks for a new tag when the draft’s tag was replaced', async () => {
   await pressButton('Submit for approval')
 
   expect(await screen.findByText('Scan a new tag')).toBeVisible()
+})
+
+describe('with a cylinder test date in the past', () => {
+  beforeEach(async () => {
+    await renderNewDraft()
+    await fillVehicleForm()
+    await pressButton('Test due')
+    await answerPicker(new Date(2020, 2, 14))
+  })
+
+  it('warns that the gate refuses the vehicle', async () => {
+    expect(await screen.findByText(/^The cylinder test was due on 14 Mar 2020/)).toBeVisible()
+  })
+
+  it('does not promise entry after the submission', async () => {
+    const vehicle = fakeApi.addVehicle({ status: 'pending', cylinderTestStatus: 'overdue' })
+    fakeApi.stubRoute('POST', '/vehicles', { status: 201, body: vehicle })
+
+    await pressButton('Submit for approval')
+
+    expect(await screen.findByText(/can’t enter until its cylinder is tested again/)).toBeVisible()
+  })
 })

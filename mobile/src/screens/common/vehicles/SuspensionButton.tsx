@@ -1,3 +1,4 @@
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 
 import Button from '@/components/Button'
@@ -82,7 +83,7 @@ const SuspensionButton = ({ vehicle: { id, version, status, regNumber } }: Suspe
       )}
       {sheetVersion !== null && (
         <ReasonSheet
-          title={t('vehicles.suspension.title', { regNumber })}
+          title={t('vehicles.suspension.title', { regNumber: preventHyphenBreaks(regNumber) })}
           subtitle={t('vehicles.suspension.subtitle')}
           commonReasons={COMMON_REASONS}
           submitLabel={t('vehicles.suspension.submit')}

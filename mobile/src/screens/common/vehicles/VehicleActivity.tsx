@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
 import AuditRow from '@/components/audit/AuditRow'
+import PagedRows from '@/components/PagedRows'
 import ReceiptRow from '@/components/receipts/ReceiptRow'
 import SectionTitle from '@/components/SectionTitle'
 import { useVehicleHistory } from '@/hooks/useAuditLog'
 import { useReceiptList } from '@/hooks/useReceipts'
 import { t } from '@/lang/i18n'
-
-import RecentRows from './RecentRows'
 
 const RECENT_FILL_COUNT = 5
 const RECENT_CHANGE_COUNT = 3
@@ -26,7 +25,7 @@ const VehicleActivity = ({ vehicleId }: VehicleActivityProps): ReactNode => {
   return (
     <>
       <SectionTitle title={t('vehicles.fills.title')} />
-      <RecentRows
+      <PagedRows
         query={receiptQuery}
         rowCount={RECENT_FILL_COUNT}
         renderRow={(receipt) => <ReceiptRow receipt={receipt} />}
@@ -40,7 +39,7 @@ const VehicleActivity = ({ vehicleId }: VehicleActivityProps): ReactNode => {
           onPress: () => navigation.navigate('VehicleHistory', { vehicleId }),
         }}
       />
-      <RecentRows
+      <PagedRows
         query={historyQuery}
         rowCount={RECENT_CHANGE_COUNT}
         renderRow={(entry) => <AuditRow entry={entry} />}

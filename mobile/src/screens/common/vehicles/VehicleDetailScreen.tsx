@@ -32,7 +32,7 @@ const VehicleDetailScreen = ({ navigation, route }: StackScreenProps<'VehicleDet
     canEdit ? (
       <Button
         icon="pencil-outline"
-        label={t(status === 'rejected' ? 'vehicles.detail.editAndResubmit' : 'common.edit')}
+        label={t(status === 'rejected' ? 'registration.editAndResubmit' : 'common.edit')}
         onPress={() => navigation.navigate('VehicleEdit', { vehicleId })}
       />
     ) : (

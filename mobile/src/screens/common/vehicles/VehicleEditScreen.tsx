@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 
-import QueryView from '@/components/QueryView'
+import OfflineBanner from '@/components/OfflineBanner'
+import QueryPlaceholder from '@/components/QueryPlaceholder'
 import Screen from '@/components/Screen'
-import ScrollContent from '@/components/ScrollContent'
-import Skeleton from '@/components/Skeleton'
 import { useVehicle } from '@/hooks/useVehicles'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
@@ -17,18 +16,15 @@ const VehicleEditScreen = ({ route }: StackScreenProps<'VehicleEdit'>): ReactNod
 
   return (
     <Screen title={t('registration.edit.title')} subtitle={subtitle}>
-      <QueryView query={query} errorTitle={t('registration.edit.loadError')}>
-        {(vehicle) =>
-          // The form keeps the version that it starts with, so it must not start with a cached one.
-          query.isFetchedAfterMount ? (
-            <VehicleEditForm initialVehicle={vehicle} />
-          ) : (
-            <ScrollContent>
-              <Skeleton />
-            </ScrollContent>
-          )
-        }
-      </QueryView>
+      {/* The form keeps the version that it starts with, so it must not start with a cached one. */}
+      {query.data && query.isFetchedAfterMount ? (
+        <>
+          <OfflineBanner query={query} />
+          <VehicleEditForm initialVehicle={query.data} />
+        </>
+      ) : (
+        <QueryPlaceholder query={query} errorTitle={t('vehicles.loadError')} />
+      )}
     </Screen>
   )
 }

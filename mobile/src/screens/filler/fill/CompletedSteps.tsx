@@ -28,9 +28,7 @@ const CompletedSteps = ({ vehicle, arm, isLocked, onRescanArm }: CompletedStepsP
       <View style={[layout.row, styles.row]}>
         <VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} style={styles.leading} />
         <View style={layout.fill}>
-          <Text variant="button" weight="bold">
-            {vehicle.regNumber}
-          </Text>
+          <Text variant="plate">{vehicle.regNumber}</Text>
           <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {joinDetails(vehicle.makeModel, cylinderText)}
           </Text>

@@ -3,19 +3,19 @@ import { type ReactNode, useState } from 'react'
 
 import ScanView from '@/components/scan/ScanView'
 import { useDevice } from '@/device/DeviceContext'
-import type { PricedFillContext } from '@/hooks/useFillContext'
-import { useFillSubmission } from '@/hooks/useFillSubmission'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useScanLookup } from '@/hooks/useScanLookup'
 import { useActiveLocation } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { ArmScan, ReceiptDetail } from '@/services/generated'
-import { type Confirmation, resolveConfirmation } from '@/stores/confirmationStore'
+import type { Confirmation } from '@/stores/confirmationStore'
 
 import FillNotice from './FillNotice'
 import FundsBanner from './FundsBanner'
 import QuantityStep from './QuantityStep'
+import type { PricedFillContext } from './useFillContext'
 import { useFillForm } from './useFillForm'
+import { useFillSubmission } from './useFillSubmission'
 
 const buildUnknownOutcomeConfirmation = (regNumber: string): Confirmation => ({
   title: t('fill.unconfirmed.leaveTitle', { regNumber }),
@@ -60,8 +60,6 @@ const FillForm = ({ context, onFilled }: FillFormProps): ReactNode => {
 
   const handleFilled = (receipt: ReceiptDetail): void => {
     void playHaptics('success')
-    // The response can arrive while the question about leaving is open.
-    resolveConfirmation(false)
     disableGuard()
     onFilled(receipt)
   }

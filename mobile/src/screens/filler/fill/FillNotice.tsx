@@ -2,9 +2,10 @@ import type { ReactNode } from 'react'
 
 import Banner from '@/components/Banner'
 import Text from '@/components/Text'
-import type { FillSubmission } from '@/hooks/useFillSubmission'
 import { t } from '@/lang/i18n'
 import { getErrorText } from '@/services/ApiError'
+
+import type { FillSubmission } from './useFillSubmission'
 
 interface FillNoticeProps {
   submission: FillSubmission

@@ -4,7 +4,9 @@ import Banner from '@/components/Banner'
 import { useCurrency } from '@/hooks/useSession'
 import type { QueueItem } from '@/services/generated'
 import { calculateAmountMinor } from '@/utils/money'
-import { formatAvailableFunds, PAYMENT_ICONS } from '@/utils/paymentOptions'
+import { PAYMENT_ICONS } from '@/utils/paymentOptions'
+
+import { formatAvailableFunds } from './availableFunds'
 
 interface FundsBannerProps {
   item: QueueItem
@@ -17,7 +19,7 @@ const FundsBanner = ({ item: { account, vehicle }, pricePerKgMinor }: FundsBanne
   if (!account) {
     return null
   }
-  const text = formatAvailableFunds(account, pricePerKgMinor, currency)
+  const text = formatAvailableFunds(account, { pricePerKgMinor, cylinderKg: vehicle.cylinderKg, currency })
 
   return account.availableMinor < calculateAmountMinor(vehicle.cylinderKg, pricePerKgMinor) ? (
     <Banner tone="warning" text={text} />

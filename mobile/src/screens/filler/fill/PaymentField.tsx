@@ -12,8 +12,11 @@ import type { PaymentType } from '@/services/generated'
 import { useColors } from '@/theme/ColorsContext'
 import { layout, spacing } from '@/theme/layout'
 import { formatMoney } from '@/utils/money'
-import { buildPaymentOption, formatAvailableFunds, PAYMENT_ICONS, type PaymentContext } from '@/utils/paymentOptions'
+import { buildPaymentOption, PAYMENT_ICONS, type PaymentContext } from '@/utils/paymentOptions'
 import { joinDetails } from '@/utils/text'
+
+import { formatAvailableFunds } from './availableFunds'
+import type { PricedFillContext } from './useFillContext'
 
 interface PaymentSummary {
   title: string
@@ -24,10 +27,12 @@ interface PaymentSummary {
 const summarizePayment = (
   paymentType: PaymentType | null,
   context: PaymentContext,
-  pricePerKgMinor: number,
+  { item: { vehicle }, pricePerKgMinor }: PricedFillContext,
 ): PaymentSummary => {
   const { account, amountMinor, currency } = context
-  const fundsText = account ? formatAvailableFunds(account, pricePerKgMinor, currency) : t('fill.payment.cashHint')
+  const fundsText = account
+    ? formatAvailableFunds(account, { pricePerKgMinor, cylinderKg: vehicle.cylinderKg, currency })
+    : t('fill.payment.cashHint')
   if (paymentType === null) {
     return { title: t('fill.payment.choose'), description: fundsText }
   }
@@ -47,7 +52,7 @@ const summarizePayment = (
 interface PaymentFieldProps {
   paymentType: PaymentType | null
   paymentContext: PaymentContext
-  pricePerKgMinor: number
+  fillContext: PricedFillContext
   errorText: string | undefined
   isLocked: boolean
   onPress: () => void
@@ -57,13 +62,13 @@ interface PaymentFieldProps {
 const PaymentField = ({
   paymentType,
   paymentContext,
-  pricePerKgMinor,
+  fillContext,
   errorText,
   isLocked,
   onPress,
 }: PaymentFieldProps): ReactNode => {
   const colors = useColors()
-  const { title, description, isUnavailable } = summarizePayment(paymentType, paymentContext, pricePerKgMinor)
+  const { title, description, isUnavailable } = summarizePayment(paymentType, paymentContext, fillContext)
   const isInvalid = isUnavailable || errorText !== undefined
 
   return (

@@ -5,7 +5,6 @@ import Button from '@/components/Button'
 import OptionSheet from '@/components/OptionSheet'
 import ScrollContent from '@/components/ScrollContent'
 import SectionTitle from '@/components/SectionTitle'
-import type { FillSubmission } from '@/hooks/useFillSubmission'
 import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { ArmScan, PaymentType, ReceiptDetail } from '@/services/generated'
@@ -17,6 +16,7 @@ import FillNotice from './FillNotice'
 import PaymentField from './PaymentField'
 import QuantityField from './QuantityField'
 import type { FillFormState } from './useFillForm'
+import type { FillSubmission } from './useFillSubmission'
 
 interface QuantityStepProps {
   arm: ArmScan
@@ -88,7 +88,7 @@ const QuantityStep = ({ arm, formState, submission, onRescanArm, onFilled }: Qua
         <PaymentField
           paymentType={paymentType}
           paymentContext={paymentContext}
-          pricePerKgMinor={pricePerKgMinor}
+          fillContext={context}
           errorText={errors.paymentType?.message}
           isLocked={isLocked}
           onPress={() => setIsSheetOpen(true)}

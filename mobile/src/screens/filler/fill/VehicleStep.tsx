@@ -3,15 +3,15 @@ import type { ReactNode } from 'react'
 import Button from '@/components/Button'
 import DetailRow from '@/components/DetailRow'
 import ScrollContent from '@/components/ScrollContent'
+import PhotoAndPlate from '@/components/station/PhotoAndPlate'
 import ResultCard, { type ResultHeading } from '@/components/station/ResultCard'
-import VehicleIdentity from '@/components/station/VehicleIdentity'
-import type { FillContext } from '@/hooks/useFillContext'
 import { useVehicleDeparture } from '@/hooks/useVehicleDeparture'
 import { t } from '@/lang/i18n'
 import { getResultHeading } from '@/utils/gateResults'
 import { formatKilograms } from '@/utils/quantity'
 
 import FundsBanner from './FundsBanner'
+import type { FillContext } from './useFillContext'
 
 const HEADINGS = {
   ready: {
@@ -68,14 +68,14 @@ const VehicleStep = ({ context, onConfirm, onClose }: VehicleStepProps): ReactNo
   return (
     <ScrollContent footer={footer}>
       <ResultCard heading={HEADINGS[status]}>
-        <VehicleIdentity vehicle={vehicle}>
+        <PhotoAndPlate vehicle={vehicle}>
           {status === 'ready' && pricePerKgMinor !== null && (
             <FundsBanner item={item} pricePerKgMinor={pricePerKgMinor} />
           )}
           <DetailRow label={t('gate.details.makeModel')} value={vehicle.makeModel} />
           <DetailRow label={t('fill.vehicle.cylinder')} value={formatKilograms(vehicle.cylinderKg)} />
           <DetailRow label={t('fill.vehicle.account')} value={account?.name ?? t('fill.vehicle.noAccount')} />
-        </VehicleIdentity>
+        </PhotoAndPlate>
       </ResultCard>
       {status !== 'departed' && (
         <Button

@@ -1,13 +1,14 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 import * as z from 'zod'
 
-import type { PricedFillContext } from '@/hooks/useFillContext'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { PaymentType } from '@/services/generated'
 import { zPaymentType } from '@/services/generated/zod.gen'
 import { buildFillQuantitySchema, calculateMaxQuantityKg } from '@/utils/fillQuantity'
 import { calculateAmountMinor } from '@/utils/money'
+
+import type { PricedFillContext } from './useFillContext'
 
 const paymentTypeSchema = zPaymentType.nullable().pipe(z.enum(zPaymentType.options, t('fill.payment.required')))
 

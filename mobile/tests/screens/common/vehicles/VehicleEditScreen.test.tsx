@@ -18,7 +18,7 @@ it('refuses a new capacity for a suspended vehicle', async () => {
 
   await pressButton('Save changes')
 
-  expect(await screen.findByText('This can’t change while the vehicle is suspended.')).toBeVisible()
+  expect(await screen.findByText('Locked while suspended.')).toBeVisible()
   expect(fakeApi.getRequests('PATCH', `/vehicles/${vehicle.id}`)).toEqual([])
 })
 

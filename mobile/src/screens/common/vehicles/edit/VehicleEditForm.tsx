@@ -10,18 +10,17 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useCurrentUser } from '@/hooks/useSession'
 import { showSubmitError } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
-import { getErrorCode } from '@/services/ApiError'
 import type { VehicleDetail } from '@/services/generated'
-import { getVehicleFields, listReviewedChanges, type VehicleFields } from '@/services/vehicleForm'
+import { isStaleVersionError } from '@/services/VehicleService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { getChanges } from '@/utils/changes'
 import { showToast } from '@/utils/toast'
+import { getVehicleFields, type VehicleFields } from '@/services/vehicleFormRules'
 
 import EditNotices from './EditNotices'
 import LocationField from './LocationField'
 import { useVehicleEdit } from './useVehicleEdit'
-
-const isStaleVersionError = (error: unknown): boolean => getErrorCode(error) === 'stale_version'
+import { listReviewedChanges } from './vehicleChanges'
 
 interface VehicleEditFormProps {
   initialVehicle: VehicleDetail

@@ -9,10 +9,12 @@ import { useZodForm } from '@/hooks/useZodForm'
 import type { FieldChange, VehicleDetail } from '@/services/generated'
 import { deletePhotoFiles } from '@/services/photoSync'
 import { saveVehicleEdit } from '@/services/VehicleEditService'
-import { getFormValues, listFieldChanges, type VehicleFields, vehicleFormSchema } from '@/services/vehicleForm'
 import * as VehicleService from '@/services/VehicleService'
 import { getChanges } from '@/utils/changes'
 import { hasPhotoChanges, mergePhotos } from '@/utils/formPhotos'
+import { getFormValues, type VehicleFields, vehicleFormSchema } from '@/services/vehicleFormRules'
+
+import { listFieldChanges } from './vehicleChanges'
 
 interface VehicleEditState {
   /** The version that the form is based on. Only `reload` advances it. */

@@ -1,4 +1,4 @@
-import { findNextReviewId } from '@/utils/reviewQueue'
+import { findNextReviewId } from '@/screens/incharge/reviewQueue'
 
 it.each([
   ['returns the following id', ['a', 'b', 'c'], 'b', [], 'c'],

@@ -1,17 +1,17 @@
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
 import { useDevice } from '@/device/DeviceContext'
+import { useApiMutation } from '@/hooks/useApiMutation'
+import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import * as DraftService from '@/services/DraftService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { type Draft, getDraft, listUserDrafts, useDraftStore } from '@/stores/draftStore'
 import { showToast } from '@/utils/toast'
 import { normalizeRegNumber } from '@/utils/vehicleText'
-
-import { useApiMutation } from './useApiMutation'
-import { useCurrentUser } from './useSession'
 
 export const useDraftList = (): Draft[] => {
   const { id: userId } = useCurrentUser()
@@ -28,7 +28,9 @@ export const useDraftDeletion = (draft: Draft, onDeleted?: () => void): (() => v
 
   return useApiMutation(async () => {
     const isConfirmed = await requestConfirmation({
-      title: t(regNumber ? 'registration.drafts.deleteTitle' : 'registration.drafts.deleteUnnamedTitle', { regNumber }),
+      title: t(regNumber ? 'registration.drafts.deleteTitle' : 'registration.drafts.deleteUnnamedTitle', {
+        regNumber: preventHyphenBreaks(regNumber),
+      }),
       message: t(draft.vehicleId ? 'registration.drafts.deleteSentMessage' : 'registration.drafts.deleteMessage'),
       confirmLabel: t('registration.drafts.delete'),
       isDestructive: true,

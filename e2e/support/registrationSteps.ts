@@ -3,7 +3,14 @@ import { expect } from '@playwright/test'
 import * as api from '@/services/generated'
 
 import type { AppDriver } from './AppDriver'
-import type { Station } from './Station'
+import { generateTagPayload, type Station } from './Station'
+
+/** Starts the app as the sample registrar and scans an unused tag. */
+export const openNewDraft = async (app: AppDriver): Promise<void> => {
+  await app.openAs('registrar')
+  await app.scanCode(generateTagPayload())
+  await expect(app.getField('Registration number')).toBeVisible()
+}
 
 export const fillVehicleForm = async (app: AppDriver, regNumber: string): Promise<void> => {
   await app.getField('Registration number').fill(regNumber)

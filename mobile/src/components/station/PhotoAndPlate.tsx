@@ -12,12 +12,12 @@ const MAX_PHOTO_HEIGHT = 240
 // The header, a banner, the result heading, the plate and the footer, which stay visible on a short screen.
 const RESERVED_HEIGHT = 460
 
-interface VehicleIdentityProps extends PropsWithChildren {
+interface PhotoAndPlateProps extends PropsWithChildren {
   vehicle: ScannedVehicle
 }
 
 /** The photo and plate that staff compare with the vehicle. The children are its details. */
-const VehicleIdentity = ({ vehicle, children }: VehicleIdentityProps): ReactNode => {
+const PhotoAndPlate = ({ vehicle, children }: PhotoAndPlateProps): ReactNode => {
   const colors = useColors()
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT
   const height = Math.min(Math.max(availableHeight, MIN_PHOTO_HEIGHT), MAX_PHOTO_HEIGHT)
@@ -43,4 +43,4 @@ const styles = StyleSheet.create({
   plate: { marginBottom: spacing.xs, padding: spacing.xs, borderWidth: 2, borderRadius: radius.control },
 })
 
-export default VehicleIdentity
+export default PhotoAndPlate

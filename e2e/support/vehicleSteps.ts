@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test'
 
-import type { VehicleDetail } from '@/services/generated'
+import * as api from '@/services/generated'
 import { zVehicleDetail } from '@/services/generated/zod.gen'
 
 import type { AppDriver } from './AppDriver'
+import type { Station } from './Station'
 
 /** Opens the row of `regNumber` in the list on screen. */
 export const openVehicleRow = async (app: AppDriver, regNumber: string): Promise<void> => {
@@ -19,9 +20,13 @@ export const openAdminVehicle = async (app: AppDriver, regNumber: string): Promi
 }
 
 /** Changes fields in every vehicle detail response. */
-export const overrideVehicle = async (app: AppDriver, values: Partial<VehicleDetail>): Promise<void> => {
+export const overrideVehicle = async (app: AppDriver, values: Partial<api.VehicleDetail>): Promise<void> => {
   await app.page.route(/\/vehicles\/[\da-f-]{36}$/, async (route) => {
     const response = await route.fetch()
     await route.fulfill({ response, json: { ...zVehicleDetail.parse(await response.json()), ...values } })
   })
+}
+
+export const suspendVehicle = async ({ admin }: Station, { id, version }: api.VehicleDetail): Promise<void> => {
+  await api.suspendVehicle({ client: admin.client, path: { vehicle_id: id }, body: { version, reason: 'Leak' } })
 }

@@ -1,16 +1,16 @@
 import { useState } from 'react'
 
 import { useDevice } from '@/device/DeviceContext'
+import { useApiMutation } from '@/hooks/useApiMutation'
+import { useCreateFill } from '@/hooks/useQueue'
+import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import { getErrorCode } from '@/services/ApiError'
 import type { PaymentType, ReceiptDetail } from '@/services/generated'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { calculateAmountMinor, formatMoney } from '@/utils/money'
 
-import { useApiMutation } from './useApiMutation'
 import type { PricedFillContext } from './useFillContext'
-import { useCreateFill } from './useQueue'
-import { useCurrency } from './useSession'
 
 interface FillValues {
   armId: string
@@ -99,7 +99,8 @@ export const useFillSubmission = (currentContext: PricedFillContext): FillSubmis
     isUnconfirmed,
     isLocked,
     hasNewPrice: context.pricePerKgMinor !== acceptedContext.pricePerKgMinor,
-    error,
+    // A refusal does not apply to the vehicle's next gate entry.
+    error: context.item.gateEntry.id === acceptedContext.item.gateEntry.id ? error : null,
     clearError: reset,
   }
 }

@@ -11,11 +11,11 @@ import type { ScannedVehicle } from '@/services/generated'
 import { layout, spacing } from '@/theme/layout'
 import { joinDetails } from '@/utils/text'
 
-interface VehicleIdentityProps {
+interface VehicleStatusCardProps {
   vehicle: Pick<ScannedVehicle, 'regNumber' | 'type' | 'makeModel' | 'status' | 'photoUrl'>
 }
 
-const VehicleIdentity = ({ vehicle }: VehicleIdentityProps): ReactNode => (
+const VehicleStatusCard = ({ vehicle }: VehicleStatusCardProps): ReactNode => (
   <Card style={[layout.row, styles.card]}>
     <VehiclePhoto vehicle={vehicle} photoUrl={vehicle.photoUrl} style={styles.photo} />
     <View style={styles.details}>
@@ -35,4 +35,4 @@ const styles = StyleSheet.create({
   model: { marginBottom: spacing.sm },
 })
 
-export default VehicleIdentity
+export default VehicleStatusCard

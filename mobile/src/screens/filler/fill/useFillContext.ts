@@ -1,10 +1,9 @@
 import { useState } from 'react'
 
+import { useQueue } from '@/hooks/useQueue'
+import { useActiveLocation } from '@/hooks/useSession'
 import type { StackParamList } from '@/navigation/routes'
 import type { QueueItem } from '@/services/generated'
-
-import { useQueue } from './useQueue'
-import { useActiveLocation } from './useSession'
 
 export interface FillContext {
   item: QueueItem

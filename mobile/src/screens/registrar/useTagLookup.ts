@@ -1,9 +1,8 @@
+import { type ScanLookup, useScanLookup } from '@/hooks/useScanLookup'
+import { useActiveLocation, useCurrentUser } from '@/hooks/useSession'
 import { isConnectionError } from '@/services/ApiError'
 import type { VehicleScan } from '@/services/generated'
 import { type Draft, type DraftTag, findDraftByTag } from '@/stores/draftStore'
-
-import { type ScanLookup, useScanLookup } from './useScanLookup'
-import { useActiveLocation, useCurrentUser } from './useSession'
 
 export type TagLookup =
   | { state: 'draft'; draft: Draft }

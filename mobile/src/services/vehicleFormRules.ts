@@ -3,11 +3,11 @@ import BigNumber from 'bignumber.js'
 import * as z from 'zod'
 
 import { t } from '@/lang/i18n'
+import type { VehicleSummary } from './generated'
+import { zAccountOption, zVehicleCreate } from './generated/zod.gen'
+
 import { buildTextSchema, kilogramsSchema } from '@/utils/fieldSchemas'
 import { buildRegNumberKey, normalizePhone, normalizeRegNumber } from '@/utils/vehicleText'
-
-import type { FieldChange, Role, VehicleSummary } from './generated'
-import { zAccountOption, zVehicleCreate } from './generated/zod.gen'
 
 const apiFields = zVehicleCreate.shape
 
@@ -73,26 +73,4 @@ export const getFormValues = (vehicle: VehicleSummary): VehicleFormValues => {
   const { accountId: id, ...fields } = getVehicleFields(vehicle)
   const { accountName: name, accountKind: kind } = vehicle
   return { ...fields, account: id && name && kind ? { id, name, kind } : null }
-}
-
-const ADMIN_REVIEWED_FIELDS = ['regNumber', 'cylinderKg'] as const
-const REGISTRAR_REVIEWED_FIELDS = [...ADMIN_REVIEWED_FIELDS, 'cylinderTestDueOn', 'accountId'] as const
-
-/** Returns the form fields in `changes` that invalidate an approval when a user with `role` changes them. */
-export const listReviewedChanges = (changes: Partial<VehicleFields>, role: Role): (keyof VehicleFormValues)[] =>
-  (role === 'admin' ? ADMIN_REVIEWED_FIELDS : REGISTRAR_REVIEWED_FIELDS)
-    .filter((name) => name in changes)
-    .map((name) => (name === 'accountId' ? 'account' : name))
-
-const getDisplayedValues = (vehicle: VehicleSummary): Record<string, string | null> => {
-  const { locationId: _locationId, accountId: _accountId, ...fields } = getVehicleFields(vehicle)
-  return { status: vehicle.status, ...fields, location: vehicle.locationName, account: vehicle.accountName }
-}
-
-/** Returns the differences between two versions of a vehicle, named as in the audit log. */
-export const listFieldChanges = (oldVehicle: VehicleSummary, newVehicle: VehicleSummary): FieldChange[] => {
-  const oldValues = getDisplayedValues(oldVehicle)
-  return Object.entries(getDisplayedValues(newVehicle))
-    .map(([field, newValue]) => ({ field, oldValue: oldValues[field] ?? null, newValue }))
-    .filter(({ oldValue, newValue }) => oldValue !== newValue)
 }
