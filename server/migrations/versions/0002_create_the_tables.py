@@ -351,6 +351,13 @@ def upgrade() -> None:
         sa.Column("cylinder_kg", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("cylinder_test_due_on", sa.Date(), nullable=True),
         sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("has_unreviewed_account", sa.Boolean(), nullable=False),
+        sa.Column(
+            "chargeable_account_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN NOT has_unreviewed_account THEN account_id ELSE NULL END", persisted=True),
+            nullable=True,
+        ),
         sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column(
             "status",

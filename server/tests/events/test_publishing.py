@@ -14,7 +14,7 @@ def list_published_events(app, monkeypatch):
 
     async def list_events():
         await app.state.dispatcher.wait_until_idle()
-        return [Event.model_validate_json(call.args[1]) for call in publish.await_args_list]
+        return [Event.model_validate_json(call.args[1], by_alias=True) for call in publish.await_args_list]
 
     return list_events
 

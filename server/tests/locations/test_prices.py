@@ -146,3 +146,9 @@ async def test_overridden_price_can_be_scheduled_again(admin_client, location, t
     time_machine.move_to(effective_from, tick=False)
 
     assert await get_current_and_scheduled_amounts(admin_client, location) == (52_000, [])
+
+
+async def test_repeated_immediate_price_returns_the_current_one(admin_client, location):
+    price = (await post_price(admin_client, location)).json()
+
+    assert (await post_price(admin_client, location)).json() == price

@@ -30,4 +30,4 @@ async def lock_paying_account(session: AsyncSession, account_id: UUID | None, fi
 
 def get_replacement_account_id(original: Fill, vehicle: Vehicle) -> UUID | None:
     """A replacement keeps the account of `original`, even if `vehicle` has since been linked to another."""
-    return original.account_id or vehicle.account_id
+    return original.account_id or vehicle.chargeable_account_id

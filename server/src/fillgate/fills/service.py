@@ -76,7 +76,7 @@ async def create_fill(session: AsyncSession, settings: Settings, actor: Actor, b
         validate_price(context, body.expected_price_per_kg_minor)
         fill = build_fill(context, settings, actor, body)
         validate_amount(fill.amount_minor)
-        account = await lock_paying_account(session, context.vehicle.account_id, fill)
+        account = await lock_paying_account(session, context.vehicle.chargeable_account_id, fill)
     except ApiError:
         replayed_fill = await find_replayed_fill(session, actor, body)
         if replayed_fill is None:

@@ -106,20 +106,20 @@ def resolve_effective_from(requested_time: datetime | None) -> datetime:
 
 
 async def find_duplicate_price(session: AsyncSession, price: Price) -> Price | None:
-    """Return the stored price that takes effect at the time of `price`, if it has the same amount."""
+    """Return the stored price that makes `price` redundant. A scheduled one must have the same time too."""
     effective_id = select_price_per_kg(price.location_id, price.effective_from).with_only_columns(col(Price.id))
     statement = select(Price).where(
-        Price.id == effective_id.correlate(None).scalar_subquery(),
-        Price.effective_from == price.effective_from,
-        Price.price_per_kg_minor == price.price_per_kg_minor,
+        Price.id == effective_id.correlate(None).scalar_subquery(), Price.price_per_kg_minor == price.price_per_kg_minor
     )
+    if price.effective_from > price.created_at:
+        statement = statement.where(Price.effective_from == price.effective_from)
     return (await session.exec(statement)).first()
 
 
 async def create_price(
     session: AsyncSession, actor: Actor, location_id: UUID, body: PriceCreate, currency: str
 ) -> PriceDetail:
-    """Add a price. A repeated request returns the price that it scheduled; the location's lock serialises retries."""
+    """Add a price. A repeated request returns the stored one; the location's lock serialises retries."""
     location = await lock_row(session, Location, location_id)
     price = Price(
         location_id=location.id,

@@ -60,7 +60,7 @@ async def list_queue_items(session: AsyncSession, location: Location, now: datet
     statement = (
         select(GateEntry, Vehicle, CustomerAccount, LAST_FILL.c.at)
         .join_from(GateEntry, Vehicle)
-        .outerjoin_from(Vehicle, CustomerAccount)
+        .outerjoin(CustomerAccount, col(CustomerAccount.id) == Vehicle.chargeable_account_id)
         .outerjoin(LAST_FILL, true())
         .where(GateEntry.location_id == location.id, build_state_filter(GateEntryState.OPEN, now))
         .order_by(col(GateEntry.at), col(GateEntry.id))

@@ -55,7 +55,7 @@ SCAN_STATEMENT = (
     )
     .select_from(QrTag)
     .outerjoin(Vehicle, col(Vehicle.tag_id) == QrTag.id)
-    .outerjoin(CustomerAccount, col(CustomerAccount.id) == Vehicle.account_id)
+    .outerjoin(CustomerAccount, col(CustomerAccount.id) == Vehicle.chargeable_account_id)
     .outerjoin(Location, col(Location.id) == func.coalesce(bindparam("location_id", type_=Uuid), Vehicle.location_id))
     .outerjoin(
         GateEntry, and_(GateEntry.vehicle_id == Vehicle.id, GateEntry.location_id == Location.id, HAS_STORED_OPEN_STATE)

@@ -57,6 +57,15 @@ class Vehicle(Table, table=True):
     cylinder_kg: Decimal = Field(sa_type=KILOGRAMS_TYPE)
     cylinder_test_due_on: date | None = Field(default=None, index=True)
     account_id: UUID | None = Field(default=None, foreign_key="customer_accounts.id", index=True)
+    # True from a registrar's change of `account_id` until an approval or an Admin's change.
+    has_unreviewed_account: bool = False
+    # A vehicle that is already inside can be filled while pending, but not from an account that nobody reviewed.
+    chargeable_account_id: UUID | None = Field(
+        default=None,
+        sa_column=Column(
+            Uuid, Computed("CASE WHEN NOT has_unreviewed_account THEN account_id ELSE NULL END", persisted=True)
+        ),
+    )
     # In display order. Held here so that lists and scans never read the photo table.
     photo_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
     status: VehicleStatus = Field(default=VehicleStatus.PENDING, sa_type=build_enum_type(VehicleStatus))

@@ -48,6 +48,8 @@ async def apply_transition(
     if transition in (APPROVE, REJECT):
         vehicle.reviewed_by = actor.id
         vehicle.reviewed_at = get_current_time()
+    if transition is APPROVE:
+        vehicle.has_unreviewed_account = False
     if transition is RESUBMIT:
         vehicle.submitted_at = get_current_time()
     await save_next_version(session, actor, vehicle, transition.action, AuditDetails(reason=reason))

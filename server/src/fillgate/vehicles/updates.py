@@ -56,10 +56,11 @@ async def get_account_name(session: AsyncSession, account_id: UUID | None) -> st
     return None if account_id is None else (await get_row(session, CustomerAccount, account_id)).name
 
 
-async def set_account(session: AsyncSession, vehicle: Vehicle, account_id: UUID | None) -> FieldChange:
+async def set_account(session: AsyncSession, actor: Actor, vehicle: Vehicle, account_id: UUID | None) -> FieldChange:
     old_name = await get_account_name(session, vehicle.account_id)
     new_name = await get_account_name(session, account_id)
     vehicle.account_id = account_id
+    vehicle.has_unreviewed_account = "account_id" in REVIEWED_ATTRIBUTES_BY_ROLE[actor.role]
     return FieldChange(field="account", old_value=old_name, new_value=new_name)
 
 
@@ -75,7 +76,7 @@ async def update_vehicle(session: AsyncSession, actor: Actor, vehicle_id: UUID, 
     if "location_id" in new_values:
         changes.append(await set_location(session, actor, vehicle, new_values.pop("location_id")))
     if "account_id" in new_values:
-        changes.append(await set_account(session, vehicle, new_values.pop("account_id")))
+        changes.append(await set_account(session, actor, vehicle, new_values.pop("account_id")))
     changes += apply_changes(vehicle, new_values)
 
     if changes:
