@@ -4,9 +4,8 @@ import logins from '../../dev/logins.json'
 import { createPasswordSession } from '../support/apiSessions'
 import type { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/screenshotFixtures'
-import { signInWithPassword } from '../support/signIn'
-
-const LONGEST_EMAIL = 'oluwadamilare.chukwuemeka.ogunlade-fashakin@example.com'
+import { signInWithPassword } from '../support/signInSteps'
+import { LONGEST_EMAIL } from '../support/userSteps'
 
 const acceptRequests = (app: AppDriver, path: string) =>
   app.page.route(app.apiUrl + path, (route) => route.fulfill({ status: 204 }))
@@ -82,34 +81,4 @@ test('forgot password', async ({ app, captureScreen }) => {
   await app.pressButton('Email me a code')
   await expect(app.getText(/Too many codes/)).toBeVisible()
   await captureScreen('auth/forgot-password-rate-limited')
-})
-
-test('profile', async ({ app, captureScreen }) => {
-  await app.openAs('incharge')
-  await app.pressButton('Profile')
-  await captureScreen('profile/profile')
-
-  await app.pressButton(/^Change location/)
-  await captureScreen('profile/location-picker')
-  await app.pressButton('Back')
-
-  await app.pressButton('Change password')
-  await captureScreen('profile/change-password')
-
-  await app.pressButton('Save password')
-  await expect(app.getText('Use at least 10 characters.')).toBeVisible()
-  await captureScreen('profile/change-password-field-errors')
-
-  await app.getField('New password').fill('three unrelated words')
-  await app.pressButton('Forgot password?')
-  await captureScreen('profile/change-password-forgotten')
-})
-
-test('profile with the longest values', async ({ app, apiUrl, captureScreen }) => {
-  await app.open(await createPasswordSession(apiUrl, LONGEST_EMAIL))
-  await app.pressButton('Profile')
-  await captureScreen('profile/longest')
-
-  await app.pressButton('Sign out')
-  await captureScreen('profile/sign-out-dialog')
 })

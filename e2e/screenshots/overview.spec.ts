@@ -41,12 +41,14 @@ test('overview', async ({ app, page, captureScreen }) => {
 })
 
 test('overview periods', async ({ app, page, captureScreen }) => {
+  // The seed has no sales in the first hours of a day, so the app shows the previous one.
+  await page.clock.setSystemTime(Date.now() - DAY_MS)
   await app.openAs('admin')
-  await page.getByRole('radio', { name: 'Today' }).click()
+  await app.selectOption('Today')
   await expect(app.getText(/^Sales · \d+ \w+$/)).toBeVisible()
   await captureScreen('overview/today')
 
-  await page.getByRole('radio', { name: '30 days' }).click()
+  await app.selectOption('30 days')
   await getBars(app).nth(20).click()
   await captureScreen('overview/month-selected-bar')
 

@@ -10,7 +10,7 @@ test('tag batches', async ({ app, captureScreen }) => {
   await expect(app.getButton('Share PDF')).toBeVisible()
   await captureScreen('tags/batch')
 
-  await app.page.getByRole('radio', { name: 'All 100' }).click()
+  await app.selectOption('All 100')
   await captureScreen('tags/batch-all')
 })
 
@@ -29,6 +29,12 @@ test('new batch', async ({ app, captureScreen }) => {
   await app.getField('Number of tags').fill('501')
   await app.pressButton('Generate tags')
   await captureScreen('tags/new-batch-error')
+
+  await app.selectOption('500')
+  await app.disconnectApi()
+  await app.pressButton('Generate tags')
+  await expect(app.getText(/may have been made/)).toBeVisible()
+  await captureScreen('tags/new-batch-offline')
 })
 
 test('batch error and used batch', async ({ app, captureScreen }) => {

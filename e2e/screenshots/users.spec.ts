@@ -3,7 +3,7 @@ import { zUserDetail } from '@/services/generated/zod.gen'
 import logins from '../../dev/logins.json'
 import { createPasswordSession } from '../support/apiSessions'
 import { expect, test } from '../support/screenshotFixtures'
-import { openUserDetail, openUserList } from '../support/users'
+import { openUserDetail, openUserList } from '../support/userSteps'
 
 test('user list', async ({ app, captureScreen }) => {
   await app.openAs('admin')
@@ -16,7 +16,7 @@ test('user list', async ({ app, captureScreen }) => {
 
   await app.pressButton('Role')
   await captureScreen('users/role-filter')
-  await app.page.getByRole('radio', { name: 'Filler Boy' }).click()
+  await app.selectOption('Filler Boy')
 
   await app.page.getByRole('searchbox').fill('nobody')
   await expect(app.getText('Nothing matches')).toBeVisible()
@@ -46,7 +46,7 @@ test('new user form', async ({ app, captureScreen }) => {
 
   await app.getField('Name').fill('Tunde Bakare')
   await app.getField('Login email').fill('tunde.bakare@example.com')
-  await app.page.getByRole('radio', { name: 'Filler Boy' }).click()
+  await app.selectOption('Filler Boy')
   await app.page.getByRole('checkbox', { name: 'Ikeja' }).click()
   await captureScreen('users/form')
 
@@ -129,4 +129,13 @@ test('user detail loading and error', async ({ app, captureScreen }) => {
 
   await expect(app.getText('Couldn’t load this user')).toBeVisible()
   await captureScreen('users/detail-error')
+})
+
+test('deleted user', async ({ app, apiUrl, captureScreen }) => {
+  await app.page.route(`${apiUrl}/users/*`, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: '' } }),
+  )
+  await openUserDetail(app, 'Temitope Salami')
+  await expect(app.getText(/as a user$/)).toBeVisible()
+  await captureScreen('users/detail-deleted')
 })

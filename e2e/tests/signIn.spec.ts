@@ -3,22 +3,13 @@ import { randomUUID } from 'node:crypto'
 import * as api from '@/services/generated'
 
 import logins from '../../dev/logins.json'
-import { type ApiSession, createPasswordSession } from '../support/apiSessions'
 import { expect, test } from '../support/fixtures'
 import { receiveCode } from '../support/mail'
-import { enterEmailedCode, signInWithPassword, signOut } from '../support/signIn'
-import type { Station } from '../support/Station'
-import { generateEmail, inviteFiller } from '../support/users'
+import { enterEmailedCode, signInWithPassword, signOut } from '../support/signInSteps'
+import { createFillerWithPassword, generateEmail, inviteFiller } from '../support/userSteps'
 
 const OLD_PASSWORD = randomUUID()
 const NEW_PASSWORD = randomUUID()
-
-/** Returns a Filler who signed in with `OLD_PASSWORD`. */
-const createFillerWithPassword = async (station: Station, apiUrl: string): Promise<ApiSession> => {
-  const { client, user } = await station.createStaff('filler')
-  await api.setPassword({ client, body: { newPassword: OLD_PASSWORD } })
-  return createPasswordSession(apiUrl, user.email, OLD_PASSWORD)
-}
 
 test('an email in any letter case signs in, and the session survives a restart', async ({ app }) => {
   await app.open()
@@ -43,11 +34,11 @@ test('wrong credentials are refused and stay in the form', async ({ app }) => {
 test('a user with two locations chooses one after sign-in and can change it', async ({ app }) => {
   await app.open()
   await signInWithPassword(app, logins.emails.incharge, logins.password)
-  await app.page.getByRole('radio', { name: 'Lekki' }).click()
+  await app.selectOption('Lekki')
   await app.openTab('Activity')
 
   await app.pressButton(/^Change location, now Lekki/)
-  await app.page.getByRole('radio', { name: 'Ikeja' }).click()
+  await app.selectOption('Ikeja')
 
   await expect(app.getButton(/^Change location, now Ikeja/)).toBeVisible()
 })
@@ -79,7 +70,7 @@ test('the right code signs in after a wrong one', async ({ app, station }) => {
 })
 
 test('a forgotten password is replaced after a code sign-in', async ({ app, apiUrl, station }) => {
-  const { email } = (await createFillerWithPassword(station, apiUrl)).user
+  const { email } = (await createFillerWithPassword(station, apiUrl, OLD_PASSWORD)).user
   await app.open()
 
   await app.pressButton('Forgot password?')
@@ -91,55 +82,4 @@ test('a forgotten password is replaced after a code sign-in', async ({ app, apiU
   await signInWithPassword(app, email, NEW_PASSWORD)
 
   await expect(app.page.getByRole('tab', { name: 'Queue' })).toBeVisible()
-})
-
-test.describe('changing the password in Profile', () => {
-  let email: string
-
-  test.beforeEach(async ({ app, apiUrl, station }) => {
-    const filler = await createFillerWithPassword(station, apiUrl)
-    email = filler.user.email
-    await app.open(filler)
-    await app.pressButton('Profile')
-    await app.pressButton('Change password')
-  })
-
-  test('succeeds with the current password', async ({ app, apiUrl }) => {
-    await app.getField('Current password').fill(OLD_PASSWORD)
-    await app.getField('New password').fill(NEW_PASSWORD)
-    await app.pressButton('Save password')
-
-    await expect(app.getText('Password saved')).toBeVisible()
-    expect((await createPasswordSession(apiUrl, email, NEW_PASSWORD)).user.email).toBe(email)
-  })
-
-  test('succeeds with an emailed code and keeps the user signed in', async ({ app, apiUrl }) => {
-    await app.pressButton('Forgot password?')
-    await app.getField('New password').fill(NEW_PASSWORD)
-    await enterEmailedCode(app, email, 'Save password')
-    await expect(app.getText('What you can do')).toBeVisible()
-
-    const [response] = await Promise.all([app.page.waitForResponse(`${apiUrl}/me`), app.page.reload()])
-
-    expect(response.status()).toBe(200)
-    expect((await createPasswordSession(apiUrl, email, NEW_PASSWORD)).user.email).toBe(email)
-  })
-
-  test('refuses a wrong current password', async ({ app }) => {
-    await app.getField('Current password').fill(NEW_PASSWORD)
-    await app.getField('New password').fill(NEW_PASSWORD)
-    await app.pressButton('Save password')
-
-    await expect(app.getText('That is not your current password.')).toBeVisible()
-    await expect(app.getField('Current password')).toBeFocused()
-  })
-
-  test('refuses a common password', async ({ app }) => {
-    await app.getField('Current password').fill(OLD_PASSWORD)
-    await app.getField('New password').fill('password123')
-    await app.pressButton('Save password')
-
-    await expect(app.getText(/too easy to guess/)).toBeVisible()
-    await expect(app.getField('New password')).toBeFocused()
-  })
 })

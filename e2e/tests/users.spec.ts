@@ -6,16 +6,16 @@ import { createCodeSession } from '../support/apiSessions'
 import type { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
 import { readMails } from '../support/mail'
-import { enterEmailedCode, signInWithPassword, signOut } from '../support/signIn'
+import { enterEmailedCode, signInWithPassword, signOut } from '../support/signInSteps'
 import type { Station } from '../support/Station'
-import { generateEmail, inviteFiller, openUserDetail, openUserList } from '../support/users'
+import { generateEmail, inviteFiller, openUserDetail, openUserList } from '../support/userSteps'
 
 const submitNewFiller = async (app: AppDriver, station: Station, email: string): Promise<void> => {
   await openUserList(app)
   await app.pressButton('Add')
   await app.getField('Name').fill('Tunde Bakare')
   await app.getField('Login email').fill(email)
-  await app.page.getByRole('radio', { name: 'Filler Boy' }).click()
+  await app.selectOption('Filler Boy')
   await app.page.getByRole('checkbox', { name: station.location.name }).click()
   await app.pressButton('Save and send invitation')
 }
@@ -55,7 +55,7 @@ test('a missing location is reported in view on a small phone', async ({ app }) 
   await app.page.setViewportSize({ width: 320, height: 568 })
   await openUserList(app)
   await app.pressButton('Add')
-  await app.page.getByRole('radio', { name: 'Entry Boy' }).click()
+  await app.selectOption('Entry Boy')
   await app.getField('Name').fill('Tunde Bakare')
   await app.getField('Login email').fill(generateEmail())
 
@@ -69,7 +69,7 @@ test('a role change appears in the history and in the list', async ({ app, stati
   await openUserDetail(app, name)
 
   await app.pressButton('Edit')
-  await app.page.getByRole('radio', { name: 'Entry Boy' }).click()
+  await app.selectOption('Entry Boy')
   await app.pressButton('Save changes')
 
   await expect(app.getText(/Filler Boy → Entry Boy/)).toBeVisible()

@@ -5,7 +5,7 @@ import type { CodeVerification, LoginRequest, PasswordUpdate, SignInResult } fro
 
 import { type ApiMutation, useApiMutation } from './useApiMutation'
 
-interface AuthMutation<Result, Input> extends Omit<ApiMutation<Result, Input>, 'error'> {
+interface AuthMutation<Result, Input> extends ApiMutation<Result, Input> {
   /** The last failure. The caller shows it, because a toast would disappear before it is acted on. */
   errorText: string | undefined
 }
@@ -15,7 +15,8 @@ const useAuthMutation = <Result, Input>(
   sendRequest: (input: Input) => Promise<Result>,
   rateLimitKey: TranslationKey,
 ): AuthMutation<Result, Input> => {
-  const { submit, error, ...mutation } = useApiMutation(sendRequest, [])
+  const mutation = useApiMutation(sendRequest, [])
+  const { submit, error } = mutation
   const errorText = getErrorCode(error) === 'rate_limited' ? t(rateLimitKey) : getErrorText(error)
 
   return {
@@ -34,5 +35,8 @@ export const useCodeRequest = (): AuthMutation<void, string> =>
 export const useCodeSignIn = (): AuthMutation<SignInResult, CodeVerification> =>
   useAuthMutation(AuthService.signInWithCode, 'auth.code.rateLimited')
 
-export const usePasswordUpdate = (): ApiMutation<void, PasswordUpdate> =>
-  useApiMutation(AuthService.setPassword, ['user'])
+export const usePasswordUpdate = (): ApiMutation<void, { body: PasswordUpdate; isRetry: boolean }> =>
+  useApiMutation(
+    ({ body, isRetry }) => (isRetry ? AuthService.retrySetPassword(body) : AuthService.setPassword(body)),
+    ['user'],
+  )

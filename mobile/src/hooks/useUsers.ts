@@ -10,6 +10,9 @@ const INVITATION_REFETCH_INTERVAL_MS = 3000
 
 const getDetailKey = (userId: string): readonly ['users', 'detail', string] => ['users', 'detail', userId]
 
+const isDeliveryPending = (invitation: UserDetail['invitation'] | undefined): boolean =>
+  invitation?.state === 'waiting' || (invitation?.state === 'failed' && invitation.willRetry)
+
 export const useUserList = (filters: ListUsersData['query']): PagedQuery<ListUsersResponse> =>
   usePagedQuery({
     queryKey: ['users', 'list', filters],
@@ -21,7 +24,7 @@ export const useUser = (userId: string): UseQueryResult<UserDetail> =>
     queryKey: getDetailKey(userId),
     queryFn: () => UserService.getUser(userId),
     // Mail delivery publishes no live event.
-    refetchInterval: ({ state }) => state.data?.invitation?.state === 'waiting' && INVITATION_REFETCH_INTERVAL_MS,
+    refetchInterval: ({ state }) => isDeliveryPending(state.data?.invitation) && INVITATION_REFETCH_INTERVAL_MS,
   })
 
 /** A write to one user. A returned user is cached, so the detail screen shows it without another round trip. */

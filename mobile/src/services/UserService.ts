@@ -13,6 +13,16 @@ export const createUser = async (body: api.UserCreate): Promise<api.UserDetail> 
 export const updateUser = async (userId: string, body: api.UserUpdate): Promise<api.UserDetail> =>
   (await api.updateUser({ path: { user_id: userId }, body })).data
 
+/** Repeats a `createUser` that got no response. A user that it created is returned, not refused as a duplicate. */
+export const retryCreateUser = async (body: api.UserCreate): Promise<api.UserDetail> => {
+  const storedName = body.name.normalize().replace(/\s+/g, ' ')
+  const { items } = await listUsers({ q: body.email })
+  const createdUser = items.find(
+    ({ name, email, displayStatus }) => displayStatus === 'invited' && name === storedName && email === body.email,
+  )
+  return createdUser ? updateUser(createdUser.id, body) : createUser(body)
+}
+
 export const deleteUser = async (userId: string): Promise<void> => {
   await api.deleteUser({ path: { user_id: userId } })
 }

@@ -8,11 +8,12 @@ import { useCurrency } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
 import type { AuditLogEntry } from '@/services/generated'
 import { layout, spacing } from '@/theme/layout'
-import { formatAuditAmount, formatAuditSentence } from '@/utils/auditEntries'
+import { formatAuditAmount } from '@/utils/auditEntries'
 import { formatDateTime, formatRecentTime } from '@/utils/dates'
 import { capitalizeText } from '@/utils/text'
 
 import AuditIcon from './AuditIcon'
+import AuditSentence from './AuditSentence'
 import FieldChangeLine from './FieldChangeLine'
 
 interface AuditRowProps {
@@ -30,10 +31,12 @@ const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
     <View style={styles.row}>
       <AuditIcon entry={entry} />
       <View style={styles.body}>
-        <Text weight="medium" style={styles.sentence}>
-          {formatAuditSentence(entry)}
-        </Text>
-        {amountText !== null && <Text variant="label">{amountText}</Text>}
+        <AuditSentence entry={entry} />
+        {amountText !== null && (
+          <Text variant="secondary" weight="medium">
+            {amountText}
+          </Text>
+        )}
         {effectiveFrom ? (
           <Text variant="secondary">
             {t('audit.effectiveFrom', { time: formatDateTime(effectiveFrom, entry.timeZone) })}
@@ -42,7 +45,11 @@ const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
         {changes.map((change) => (
           <FieldChangeLine key={change.field} action={entry.action} change={change} />
         ))}
-        {reason ? <Text variant="secondary">{t('audit.reason', { reason })}</Text> : null}
+        {reason ? (
+          <Text variant="secondary" color="textMuted">
+            {t('audit.reason', { reason })}
+          </Text>
+        ) : null}
         <View style={styles.footer}>
           <Text variant="small" color="textMuted" style={layout.shrink}>
             {caption ?? capitalizeText(formatRecentTime(entry.at, entry.timeZone))}
@@ -68,8 +75,7 @@ const AuditRow = ({ entry, caption, onPress }: AuditRowProps): ReactNode => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
   body: { flex: 1, gap: 2 },
-  sentence: { fontSize: 15, lineHeight: 20 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
   chevron: { alignSelf: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
 })
 

@@ -5,21 +5,23 @@ import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import ScrollContent from '@/components/ScrollContent'
 import Text from '@/components/Text'
-import { useCodeEntry } from '@/hooks/useCodeEntry'
 import { t } from '@/lang/i18n'
 import type { SignInResult } from '@/services/generated'
 import { size } from '@/theme/layout'
 
 import CodeInput from './CodeInput'
 import StepHeading from './StepHeading'
+import { useCodeEntry } from './useCodeEntry'
 
 interface CodeFormProps {
   email: string
   onVerified: (result: SignInResult) => void
+  /** Adds a Cancel button, for a form that is a step inside another screen. */
+  onCancel?: () => void
 }
 
 /** A screen body that takes the code which was just requested for `email`. */
-const CodeForm = ({ email, onVerified }: CodeFormProps): ReactNode => {
+const CodeForm = ({ email, onVerified, onCancel }: CodeFormProps): ReactNode => {
   const entry = useCodeEntry(email, onVerified)
 
   return (
@@ -54,6 +56,7 @@ const CodeForm = ({ email, onVerified }: CodeFormProps): ReactNode => {
       <Text variant="secondary" color="textMuted" align="center">
         {t('auth.code.help')}
       </Text>
+      {onCancel && <Button variant="text" label={t('common.cancel')} onPress={onCancel} />}
     </ScrollContent>
   )
 }

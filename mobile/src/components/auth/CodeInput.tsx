@@ -5,7 +5,8 @@ import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { useColors } from '@/theme/ColorsContext'
 import { radius, size, spacing } from '@/theme/layout'
-import { CODE_LENGTH } from '@/utils/signInCode'
+
+import { CODE_LENGTH } from './signInCode'
 
 interface CodeInputProps {
   value: string

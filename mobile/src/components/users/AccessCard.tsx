@@ -10,8 +10,8 @@ import type { users } from '@/lang/en/users'
 import { t } from '@/lang/i18n'
 import type { Role, UserSummary } from '@/services/generated'
 import { layout, spacing } from '@/theme/layout'
+import { formatUserLocations } from '@/utils/locationNames'
 import { capitalizeText } from '@/utils/text'
-import { formatUserLocations } from '@/utils/users'
 
 import { ROLE_ICONS } from './roleIcons'
 

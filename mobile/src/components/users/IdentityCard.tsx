@@ -28,8 +28,9 @@ const IdentityCard = ({ user, children }: IdentityCardProps): ReactNode => (
 )
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.lg },
-  text: { flex: 1, justifyContent: 'center' },
+  // A name or email that does not fit beside the avatar moves below it and takes the full width.
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.md },
+  text: { flexShrink: 1, justifyContent: 'center' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 })
 

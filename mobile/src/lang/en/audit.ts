@@ -1,6 +1,6 @@
 export const audit = {
   loadError: 'Couldn’t load the audit log',
-  phoneTime: 'In this phone’s time zone',
+  subtitle: 'Who did what, and when',
   timeAtLocation: '%{time} at %{location}',
   emptyTitle: 'Nothing recorded yet',
   emptyMessage: 'Every approval, gate decision, fill and change appears here, with who made it.',
@@ -83,8 +83,8 @@ export const audit = {
       photo_removed: '%{user} removed a photo of %{subject}',
     },
     gate_entry: {
-      allowed: '%{user} let %{subject} in',
-      rejected: '%{user} turned %{subject} away',
+      allowed: '%{user} let in %{subject}',
+      rejected: '%{user} turned away %{subject}',
       closed: '%{user} recorded that %{subject} left without filling',
     },
     fill: {

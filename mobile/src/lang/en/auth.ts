@@ -1,7 +1,7 @@
 export const auth = {
   tagline: 'Every CNG fill, from gate to receipt.',
   signIn: 'Sign in',
-  newHere: 'New here? Your admin sends the invitation.',
+  firstSignInHint: 'First time? Choose “Email me a code”.',
   passwordRateLimited: 'Too many wrong passwords. Wait 15 minutes, or choose “Email me a code”.',
   accessChanged: 'Your admin changed your role or locations.',
   email: {
@@ -13,11 +13,11 @@ export const auth = {
     submit: 'Email me a code',
     hasCode: 'I already have a code',
     enterCode: 'Enter code',
-    rateLimited: 'Too many codes were asked for. Use the newest one, or try again in an hour.',
+    rateLimited: 'Too many codes requested. Use the newest, or try again in an hour.',
     signIn: {
       title: 'Sign in with a code',
       heading: 'No password needed',
-      message: 'Enter the email that got your invitation. We’ll send a 6-digit code to it.',
+      message: 'We’ll send a 6-digit code to the email address that your admin invited.',
     },
     passwordReset: {
       title: 'Forgot password',
@@ -38,6 +38,7 @@ export const auth = {
     problems: {
       incomplete: 'Enter all 6 digits.',
       incorrect: 'That code is not right. Check the newest email and try again.',
+      interrupted: 'That code didn’t work. It may have been used up when the connection dropped. Ask for a new one.',
       expired: 'That code has expired. Ask for a new one.',
       exhausted: 'Too many wrong tries, so this code no longer works. Ask for a new one.',
     },
@@ -58,7 +59,7 @@ export const auth = {
     firstMessage: 'With a password you don’t have to wait for an email.',
     changeHeading: 'Choose a new password',
     changeMessage: 'Saving it signs you out on every other phone.',
-    codeNotice: 'Choose the new password. We may then email you a code to check that it’s you.',
+    codeNotice: 'You don’t need the old one. When you save, we may email you a code to check that it’s you.',
     save: 'Save password',
     saved: 'Password saved',
     skip: 'Not now',
@@ -74,7 +75,7 @@ export const auth = {
     settings: 'Settings',
     changeLocation: 'Change location',
     activeLocation: 'Now at %{name}',
-    noPassword: 'You now sign in with an emailed code',
+    noPassword: 'Sign in without waiting for a code',
     version: 'Fillgate %{version}',
   },
   signOut: {

@@ -6,7 +6,7 @@ export const tags = {
   usage: '%{usedCount} of %{tagCount} used',
   usedCount: '%{count} used',
   allUsed: 'All used',
-  pageCount: { one: 'Prints on 1 A4 page', other: 'Prints on %{count} A4 pages' },
+  pageCount: { one: 'Prints on 1 sheet of A4', other: 'Prints on %{count} sheets of A4' },
   generation: {
     action: 'New batch',
     title: 'How many tags?',
@@ -14,6 +14,7 @@ export const tags = {
     tagCount: 'Number of tags',
     invalidCount: 'Enter a whole number from 1 to %{maximum}.',
     submit: 'Generate tags',
+    outcomeUnknown: 'No connection. The batch may have been made, so check the list before you try again.',
     success: { one: '1 tag generated', other: '%{count} tags generated' },
   },
   batch: {
@@ -29,5 +30,5 @@ export const tags = {
     print: { one: 'Print 1 tag', other: 'Print %{count} tags' },
     documentTitle: 'Fillgate tags',
   },
-  states: { unused: 'Unused', linked: 'In use', replaced: 'Replaced' },
+  states: { linked: 'In use', replaced: 'Replaced' },
 }

@@ -59,6 +59,7 @@ export const users = {
     loadError: 'Couldn’t load this user',
     you: 'You',
     disabled: 'They can’t sign in until you enable them. Their records are kept.',
+    deleted: 'This user was deleted. Only their history is kept.',
     access: 'Access',
     signIn: 'Sign-in',
     lastSignIn: 'Last sign-in',

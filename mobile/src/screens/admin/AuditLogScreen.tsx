@@ -33,7 +33,7 @@ const AuditLogScreen = (): ReactNode => {
   }
 
   return (
-    <Screen title={t('common.destinations.auditLog')} subtitle={t('audit.phoneTime')}>
+    <Screen title={t('common.destinations.auditLog')} subtitle={t('audit.subtitle')}>
       <PagedList
         query={query}
         errorTitle={t('audit.loadError')}

@@ -103,7 +103,7 @@ const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): ReactNode => 
         onPress={() => openCodeRequest({ isPasswordReset: true })}
       />
       <Text variant="secondary" color="textMuted" align="center" style={styles.footnote}>
-        {t('auth.newHere')}
+        {t('auth.firstSignInHint')}
       </Text>
     </SignInLayout>
   )

@@ -48,3 +48,19 @@ it('does not link the deletion of a user', async () => {
   expect(await screen.findByText('Idris Bello deleted the user Femi Ade')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /deleted the user/ })).toBeNull()
 })
+
+it.each([
+  ['vehicle.approved', 'vehicle'],
+  ['gate_entry.allowed', 'gate_entry'],
+  ['fill.created', 'fill'],
+] as const)('allows no line break inside the registration number of %s', async (action, entity) => {
+  await openAuditLog({ action, entity, subject: 'KJA-482' })
+
+  expect(await screen.findByText('KJA-\u2060482')).toBeOnTheScreen()
+})
+
+it('omits the subject from a sentence that has none', async () => {
+  await openAuditLog({ action: 'user.password_set', entity: 'user', subject: 'Idris Bello' })
+
+  expect(await screen.findByText('Idris Bello set a new password')).toBeOnTheScreen()
+})

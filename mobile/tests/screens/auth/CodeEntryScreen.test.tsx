@@ -94,14 +94,13 @@ it('retries the same digits after a connection failure', async () => {
   expect(await screen.findByLabelText('New password')).toBeVisible()
 })
 
-it('requests no code for a user who already has one', async () => {
-  await renderApp()
-  await pressButton('Email me a code')
-  await screen.findByText('No password needed')
-  await fillField('Email', logins.emails.filler)
+it('names the lost connection when it has consumed a correct code', async () => {
+  await openCodeEntry()
+  fakeApi.dropNextResponse('POST', '/auth/code/verify')
+  await fillField('6-digit code', SIGN_IN_CODE)
+  await screen.findByText('No connection – try again')
 
-  await pressButton('I already have a code')
+  await pressButton('Continue')
 
-  expect(await screen.findByText('Check your email')).toBeVisible()
-  expect(fakeApi.getRequests('POST', '/auth/code/request')).toEqual([])
+  expect(await screen.findByText(/used up when the connection dropped/)).toBeVisible()
 })

@@ -31,6 +31,7 @@ const OverviewScreen = (): ReactNode => {
   const attention = useAttentionReport()
   const setup = useSetupReport()
   const queries = [sales, attention, setup]
+  const { dataUpdatedAt, error } = queries.find((query) => query.isRefetchError) ?? sales
   const hasFills = Boolean(sales.data?.totals.fillCount)
 
   const locationOptions = [
@@ -79,7 +80,7 @@ const OverviewScreen = (): ReactNode => {
       }
       onLocationPress={hasSeveralLocations ? () => setIsLocationSheetOpen(true) : undefined}
     >
-      <OfflineBanner query={queries.find((query) => query.isRefetchError) ?? sales} />
+      <OfflineBanner query={{ dataUpdatedAt, error, refetch: refetchReports }} />
       <ScrollContent onRefresh={refetchReports}>
         {setup.data && <SetupChecklist report={setup.data} />}
         {setup.data?.hasLocation !== false && renderReports()}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 
 import QueryView from '@/components/QueryView'
 import Screen from '@/components/Screen'
-import { useTagBatch } from '@/hooks/useTagBatches'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
 import { formatDateTime } from '@/utils/dates'
 
 import TagBatchView from './TagBatchView'
+import { useTagBatch } from './useTagBatches'
 
 const TagBatchScreen = ({ route }: StackScreenProps<'TagBatch'>): ReactNode => {
   const query = useTagBatch(route.params.batchId)

@@ -2,17 +2,20 @@ import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import * as z from 'zod'
 
+import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import Chip from '@/components/Chip'
 import ChipRow from '@/components/ChipRow'
 import FormTextField from '@/components/FormTextField'
 import Sheet from '@/components/Sheet'
-import { useTagBatchCreation } from '@/hooks/useTagBatches'
 import { useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
+import { getErrorText, isOutcomeUnknown } from '@/services/ApiError'
 import { zTagBatchCreate } from '@/services/generated/zod.gen'
 import { countLabelPages } from '@/utils/labelSheet'
 import { showToast } from '@/utils/toast'
+
+import { useTagBatchCreation } from './useTagBatches'
 
 /** Each one fills whole pages. */
 const COMMON_TAG_COUNTS = ['20', '100', '200', '500']
@@ -34,7 +37,7 @@ interface TagBatchSheetProps {
 
 const TagBatchSheet = ({ onCreated, onClose }: TagBatchSheetProps): ReactNode => {
   const { control, handleSubmit, setValue } = useZodForm(formSchema, { tagCount: '100' })
-  const { submit, isPending } = useTagBatchCreation()
+  const { submit, isPending, error } = useTagBatchCreation()
   const tagCountText = useWatch({ control, name: 'tagCount' })
   const { data: tagCount } = tagCountSchema.safeParse(tagCountText)
 
@@ -45,6 +48,8 @@ const TagBatchSheet = ({ onCreated, onClose }: TagBatchSheetProps): ReactNode =>
         onClose()
         onCreated(batch.id)
       },
+      // The banner replaces the default toast.
+      onError: undefined,
     }),
   )
 
@@ -54,6 +59,7 @@ const TagBatchSheet = ({ onCreated, onClose }: TagBatchSheetProps): ReactNode =>
         {COMMON_TAG_COUNTS.map((text) => (
           <Chip
             key={text}
+            role="radio"
             label={text}
             isSelected={text === tagCountText}
             onPress={() => setValue('tagCount', text, { shouldValidate: true })}
@@ -68,6 +74,12 @@ const TagBatchSheet = ({ onCreated, onClose }: TagBatchSheetProps): ReactNode =>
         inputMode="numeric"
         returnKeyType="done"
       />
+      {error && (
+        <Banner
+          tone="error"
+          text={isOutcomeUnknown(error) ? t('tags.generation.outcomeUnknown') : getErrorText(error)}
+        />
+      )}
       <Button label={t('tags.generation.submit')} isBusy={isPending} onPress={submitForm} />
     </Sheet>
   )

@@ -5,17 +5,7 @@ import ListRow from '@/components/ListRow'
 import QrCode from '@/components/QrCode'
 import StatusPill from '@/components/StatusPill'
 import { t } from '@/lang/i18n'
-import type { ScannedTagState, TagSummary } from '@/services/generated'
-import type { Tone } from '@/theme/colors'
-
-const TONES: Record<ScannedTagState, Tone> = { unused: 'neutral', linked: 'success', replaced: 'error' }
-
-const getTagState = ({ vehicleId, revokedAt }: TagSummary): ScannedTagState => {
-  if (revokedAt) {
-    return 'replaced'
-  }
-  return vehicleId ? 'linked' : 'unused'
-}
+import type { TagSummary } from '@/services/generated'
 
 interface TagRowProps {
   tag: TagSummary
@@ -25,13 +15,18 @@ interface TagRowProps {
 const TagRow = ({ tag }: TagRowProps): ReactNode => {
   const navigation = useNavigation()
   const { vehicleId } = tag
-  const state = getTagState(tag)
+  const usagePill = tag.revokedAt ? (
+    <StatusPill tone="error" label={t('tags.states.replaced')} />
+  ) : (
+    <StatusPill tone="success" label={t('tags.states.linked')} />
+  )
 
   return (
     <ListRow
       title={tag.shortCode}
+      titleVariant="plate"
       leading={<QrCode payload={tag.payload} size={48} />}
-      trailing={<StatusPill tone={TONES[state]} label={t(`tags.states.${state}`)} />}
+      trailing={vehicleId !== null && usagePill}
       hasChevron={vehicleId !== null}
       onPress={vehicleId ? () => navigation.navigate('VehicleDetail', { vehicleId }) : undefined}
     />

@@ -7,13 +7,13 @@ import PagedList from '@/components/PagedList'
 import Screen from '@/components/Screen'
 import StateView from '@/components/StateView'
 import StatusPill from '@/components/StatusPill'
-import { useTagBatchList } from '@/hooks/useTagBatches'
 import { t } from '@/lang/i18n'
 import type { HomeScreenProps } from '@/navigation/routes'
 import { formatRecentTime } from '@/utils/dates'
 import { capitalizeText } from '@/utils/text'
 
 import TagBatchSheet from './TagBatchSheet'
+import { useTagBatchList } from './useTagBatches'
 
 const TagsScreen = ({ navigation }: HomeScreenProps<'Tags'>): ReactNode => {
   const query = useTagBatchList()

@@ -14,7 +14,8 @@ import type { Tone } from '@/theme/colors'
 import { layout } from '@/theme/layout'
 import { formatRecentTime } from '@/utils/dates'
 import { showToast } from '@/utils/toast'
-import { getInvitationStatus, type InvitationStatus } from '@/utils/users'
+
+import { getInvitationStatus, type InvitationStatus } from './invitationStatus'
 
 const APPEARANCES: Record<InvitationStatus, { icon: IconName; tone: Tone }> = {
   missing: { icon: 'email-off-outline', tone: 'neutral' },

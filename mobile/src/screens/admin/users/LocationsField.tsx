@@ -9,7 +9,9 @@ import ChipRow from '@/components/ChipRow'
 import FieldMessage from '@/components/FieldMessage'
 import { useCurrentUser } from '@/hooks/useSession'
 import { t } from '@/lang/i18n'
-import { formatLocationName, type UserValues } from '@/utils/users'
+import { formatLocationName } from '@/utils/locationNames'
+
+import type { UserValues } from './userFormRules'
 
 interface LocationsFieldProps {
   control: Control<UserValues>

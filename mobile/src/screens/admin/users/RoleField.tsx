@@ -9,7 +9,8 @@ import { ROLE_ICONS } from '@/components/users/roleIcons'
 import { t } from '@/lang/i18n'
 import { zRole } from '@/services/generated/zod.gen'
 import { spacing } from '@/theme/layout'
-import type { UserValues } from '@/utils/users'
+
+import type { UserValues } from './userFormRules'
 
 interface RoleFieldProps {
   control: Control<UserValues>

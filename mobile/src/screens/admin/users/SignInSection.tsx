@@ -8,11 +8,12 @@ import ListRow from '@/components/ListRow'
 import RowGroup from '@/components/RowGroup'
 import SectionTitle from '@/components/SectionTitle'
 import { useCurrentTime } from '@/hooks/useCurrentTime'
-import { useUserAction } from '@/hooks/useUserAction'
 import { t } from '@/lang/i18n'
 import type { UserDetail } from '@/services/generated'
 import { formatAge, formatDayHeading, formatRecentTime } from '@/utils/dates'
 import { capitalizeText } from '@/utils/text'
+
+import { useUserAction } from './useUserAction'
 
 const COLLAPSED_SESSION_COUNT = 3
 

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import Button from '@/components/Button'
-import { useUserAction } from '@/hooks/useUserAction'
 import { t } from '@/lang/i18n'
 import type { UserDetail } from '@/services/generated'
 import { layout } from '@/theme/layout'
+
+import { useUserAction } from './useUserAction'
 
 interface UserActionsProps {
   user: UserDetail

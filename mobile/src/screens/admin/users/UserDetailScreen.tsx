@@ -11,16 +11,17 @@ import AccessCard from '@/components/users/AccessCard'
 import IdentityCard from '@/components/users/IdentityCard'
 import { useAuditLog } from '@/hooks/useAuditLog'
 import { useCurrentUser } from '@/hooks/useSession'
-import { useUserAction } from '@/hooks/useUserAction'
 import { useUser } from '@/hooks/useUsers'
 import { t } from '@/lang/i18n'
 import type { StackScreenProps } from '@/navigation/routes'
+import { getErrorCode } from '@/services/ApiError'
 
 import InvitationCard from './InvitationCard'
 import SignInSection from './SignInSection'
 import UserActions from './UserActions'
 import UserHistory from './UserHistory'
 import UserStatusPill from './UserStatusPill'
+import { useUserAction } from './useUserAction'
 
 const HISTORY_PAGE_SIZE = 10
 
@@ -31,6 +32,17 @@ const UserDetailScreen = ({ navigation, route }: StackScreenProps<'UserDetail'>)
   const historyQuery = useAuditLog({ entityId: userId, limit: HISTORY_PAGE_SIZE })
   const deletion = useUserAction('delete', () => navigation.goBack())
 
+  // The audit log still links to a user who was deleted later.
+  if (getErrorCode(userQuery.error) === 'not_found') {
+    return (
+      <Screen title={t('users.detail.title')}>
+        <ScrollContent>
+          <Banner tone="info" icon="account-remove-outline" text={t('users.detail.deleted')} />
+          <UserHistory query={historyQuery} />
+        </ScrollContent>
+      </Screen>
+    )
+  }
   return (
     <Screen title={t('users.detail.title')}>
       <QueryView query={userQuery} errorTitle={t('users.detail.loadError')}>
@@ -52,7 +64,6 @@ const UserDetailScreen = ({ navigation, route }: StackScreenProps<'UserDetail'>)
             <SectionTitle title={t('users.detail.access')} />
             <AccessCard user={user} />
             <SignInSection user={user} />
-            <SectionTitle title={t('users.history.title')} />
             <UserHistory query={historyQuery} />
             {user.canDelete && (
               <Button

@@ -2,7 +2,6 @@ import { type ReactNode, useRef, useState } from 'react'
 import { type FieldErrors, useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
-import * as z from 'zod'
 
 import FormEmailField from '@/components/auth/FormEmailField'
 import Button from '@/components/Button'
@@ -14,28 +13,28 @@ import { useCurrentUser } from '@/hooks/useSession'
 import { useUserMutation } from '@/hooks/useUsers'
 import { showSubmitError, useZodForm } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
+import { isOutcomeUnknown } from '@/services/ApiError'
 import type { UserDetail } from '@/services/generated'
-import { zRole, zUserCreate } from '@/services/generated/zod.gen'
 import * as UserService from '@/services/UserService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { emailSchema } from '@/utils/credentialSchemas'
-import { buildTextSchema } from '@/utils/fieldSchemas'
-import { getUserChanges, type UserValues } from '@/utils/users'
 
 import LocationsField from './LocationsField'
 import RoleField from './RoleField'
+import { getUserChanges, userFormSchema, type UserValues } from './userFormRules'
 
-const formSchema = z
-  .object({
-    name: buildTextSchema(zUserCreate.shape.name, t('users.form.nameRequired')),
-    email: emailSchema,
-    role: z.enum(zRole.options, t('users.form.roleRequired')),
-    locationIds: z.array(z.string()),
-  })
-  .refine(({ role, locationIds }) => role === 'admin' || locationIds.length > 0, {
-    path: ['locationIds'],
-    error: t('users.form.locationRequired'),
-  })
+interface UserSubmission {
+  user: UserDetail | undefined
+  values: UserValues
+  isRetry: boolean
+}
+
+const sendValues = ({ user, values, isRetry }: UserSubmission): Promise<UserDetail> => {
+  if (user) {
+    return UserService.updateUser(user.id, getUserChanges(user, values))
+  }
+  return isRetry ? UserService.retryCreateUser(values) : UserService.createUser(values)
+}
 
 interface UserFormProps {
   /** Undefined for a new user. A later refetch does not affect the form. */
@@ -48,7 +47,7 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
   const currentUser = useCurrentUser()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const allLocationIds = currentUser.locations.map(({ id }) => id)
-  const form = useZodForm(formSchema, {
+  const form = useZodForm(userFormSchema, {
     name: user?.name ?? '',
     email: user?.email ?? '',
     role: user?.role,
@@ -58,9 +57,7 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
   const isEmailChanged = user !== undefined && emailSchema.safeParse(typedEmail).data !== user.email
   const isSelf = user?.id === currentUser.id
   const { disableGuard } = useLeaveGuard(form.formState.isDirty)
-  const { submit, isPending } = useUserMutation((values: UserValues) =>
-    user ? UserService.updateUser(user.id, getUserChanges(user, values)) : UserService.createUser(values),
-  )
+  const { submit, isPending, error: lastError } = useUserMutation(sendValues)
 
   const confirmEmailChange = ({ name, email }: UserValues): Promise<boolean> =>
     requestConfirmation({
@@ -73,13 +70,16 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
     if (isEmailChanged && !(await confirmEmailChange(values))) {
       return
     }
-    submit(values, {
-      onSuccess: (savedUser) => {
-        disableGuard()
-        onSaved(savedUser)
+    submit(
+      { user, values, isRetry: isOutcomeUnknown(lastError) },
+      {
+        onSuccess: (savedUser) => {
+          disableGuard()
+          onSaved(savedUser)
+        },
+        onError: (error) => showSubmitError(form, error, { duplicate_email: 'email' }),
       },
-      onError: (error) => showSubmitError(form, error, { duplicate_email: 'email' }),
-    })
+    )
   }
 
   // Role and locations cannot take the focus, which is what scrolls an invalid text field into view.

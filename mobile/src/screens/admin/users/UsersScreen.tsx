@@ -15,8 +15,8 @@ import { t } from '@/lang/i18n'
 import type { HomeScreenProps } from '@/navigation/routes'
 import type { Role, UserDisplayStatus } from '@/services/generated'
 import { zRole, zUserDisplayStatus } from '@/services/generated/zod.gen'
+import { formatUserLocations } from '@/utils/locationNames'
 import { joinDetails } from '@/utils/text'
-import { formatUserLocations } from '@/utils/users'
 
 import UserStatusPill from './UserStatusPill'
 

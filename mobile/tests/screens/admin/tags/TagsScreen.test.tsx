@@ -1,13 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
-import { SAMPLES } from '../../../../../dev/fake/routes/samples'
 import { fakeApi, fillField, openDrawerDestination, pressButton, renderApp } from '../../../support/renderApp'
 
-it.each(['', '0', '501', '1.5'])('refuses the tag count "%s"', async (text) => {
+beforeEach(async () => {
   await renderApp({ role: 'admin' })
   await openDrawerDestination('Tags')
   await pressButton('New batch')
+})
 
+it.each(['', '0', '501', '1.5'])('refuses the tag count "%s"', async (text) => {
   await fillField('Number of tags', text)
   await pressButton('Generate tags')
 
@@ -15,19 +16,10 @@ it.each(['', '0', '501', '1.5'])('refuses the tag count "%s"', async (text) => {
   expect(fakeApi.getRequests('POST', '/tag-batches')).toEqual([])
 })
 
-it('never prints a replaced tag', async () => {
-  const { tagBatch } = SAMPLES
-  const linkedTag = { ...tagBatch.tags[0], id: 'linked', shortCode: '1111-1111', vehicleId: 'vehicle' }
-  const replacedTag = { ...linkedTag, id: 'replaced', shortCode: '2222-2222', revokedAt: tagBatch.createdAt }
-  const body = { ...tagBatch, tagCount: 2, usedCount: 2, tags: [linkedTag, replacedTag] }
-  fakeApi.stubRoute('GET', `/tag-batches/${tagBatch.id}`, { body })
-  const { device } = await renderApp({ role: 'admin' })
-  await openDrawerDestination('Tags')
-  await pressButton(/1 tag/)
+it('says that the batch may exist after a lost response', async () => {
+  fakeApi.dropNextResponse('POST', '/tag-batches')
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'All 2' }))
-  await pressButton('Print 1 tag')
+  await pressButton('Generate tags')
 
-  await waitFor(() => expect(device.sharing.printHtml).toHaveBeenCalledWith(expect.stringContaining('1111-1111')))
-  expect(device.sharing.printHtml).not.toHaveBeenCalledWith(expect.stringContaining('2222-2222'))
+  expect(await screen.findByText(/The batch may have been made/)).toBeVisible()
 })

@@ -1,4 +1,4 @@
-import { extractCodeDigits, getCodeRefusal, getResendDelaySeconds } from '@/utils/signInCode'
+import { extractCodeDigits, getCodeRefusal, getResendDelaySeconds } from '@/components/auth/signInCode'
 
 it.each([
   ['048', '048'],
@@ -8,7 +8,16 @@ it.each([
   ['0482137', '048213'],
   ['code', ''],
 ])('extracts the digits of %j', (text, expectedDigits) => {
-  expect(extractCodeDigits(text)).toBe(expectedDigits)
+  expect(extractCodeDigits(text, '')).toBe(expectedDigits)
+})
+
+it.each([
+  ['04048213', '04'],
+  ['999999048213', '999999'],
+  ['048213', '99'],
+  ['048213', '04821'],
+])('finds the complete code in %j after previousDigits=%j', (text, previousDigits) => {
+  expect(extractCodeDigits(text, previousDigits)).toBe('048213')
 })
 
 it.each([

@@ -1,10 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
+import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation'
+import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery'
 import type { ListTagBatchesResponse, TagBatchCreate, TagBatchDetail } from '@/services/generated'
 import * as TagService from '@/services/TagService'
-
-import { type ApiMutation, useApiMutation } from './useApiMutation'
-import { type PagedQuery, usePagedQuery } from './usePagedQuery'
 
 export const useTagBatchList = (): PagedQuery<ListTagBatchesResponse> =>
   usePagedQuery({ queryKey: ['tagBatches', 'list'], fetchPage: TagService.listTagBatches })

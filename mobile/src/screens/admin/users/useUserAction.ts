@@ -1,10 +1,9 @@
+import { useUserMutation } from '@/hooks/useUsers'
 import { t } from '@/lang/i18n'
 import type { UserDetail, UserSummary } from '@/services/generated'
 import * as UserService from '@/services/UserService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { showToast } from '@/utils/toast'
-
-import { useUserMutation } from './useUsers'
 
 const REQUESTS = {
   disable: UserService.disableUser,

@@ -1,31 +1,9 @@
+import { getInvitationStatus } from '@/screens/admin/users/invitationStatus'
 import type { Invitation, UserDetail } from '@/services/generated'
-import { formatUserLocations, getInvitationStatus, getUserChanges, type UserValues } from '@/utils/users'
 
-import { FakeStore } from '../../../dev/fake/FakeStore'
+import { FakeStore } from '../../../../../dev/fake/FakeStore'
 
-const VALUES: UserValues = { name: 'Ada Obi', email: 'ada@example.com', role: 'filler', locationIds: ['a', 'b'] }
 const INVITATION: Invitation = { state: 'sent', willRetry: false, createdAt: '2027-01-05T09:00:00Z', sentAt: null }
-
-it.each<Partial<UserValues>>([
-  { name: 'Ada Eze' },
-  { email: 'eze@example.com' },
-  { role: 'entry' },
-  { locationIds: ['a'] },
-  { locationIds: ['a', 'c'] },
-])('returns only the change %j', (changes) => {
-  expect(getUserChanges(VALUES, { ...VALUES, ...changes })).toEqual(changes)
-})
-
-it('ignores the order of locations', () => {
-  expect(getUserChanges(VALUES, { ...VALUES, locationIds: ['b', 'a'] })).toEqual({})
-})
-
-it('marks a closed location', () => {
-  const { location } = new FakeStore()
-  const locations = [location, { ...location, name: 'Lekki', active: false }]
-
-  expect(formatUserLocations({ role: 'filler', locations })).toBe('Ikeja Station, Lekki (closed)')
-})
 
 it.each<[string, Partial<UserDetail>, string | null]>([
   ['a delivered mail', {}, 'sent'],

@@ -1,19 +1,13 @@
 import { useState } from 'react'
 
+import { useCodeRequest, useCodeSignIn } from '@/hooks/useAuth'
+import { useCurrentTime } from '@/hooks/useCurrentTime'
 import { t } from '@/lang/i18n'
-import { getErrorCode } from '@/services/ApiError'
+import { getErrorCode, isOutcomeUnknown } from '@/services/ApiError'
 import type { SignInResult } from '@/services/generated'
-import {
-  CODE_LENGTH,
-  type CodeRefusal,
-  extractCodeDigits,
-  getCodeRefusal,
-  getResendDelaySeconds,
-} from '@/utils/signInCode'
 import { showToast } from '@/utils/toast'
 
-import { useCodeRequest, useCodeSignIn } from './useAuth'
-import { useCurrentTime } from './useCurrentTime'
+import { CODE_LENGTH, type CodeRefusal, extractCodeDigits, getCodeRefusal, getResendDelaySeconds } from './signInCode'
 
 interface CodeEntry {
   code: string
@@ -35,24 +29,29 @@ export const useCodeEntry = (email: string, onVerified: (result: SignInResult) =
   const [code, setCode] = useState('')
   const [requestedAt, setRequestedAt] = useState(now)
   const [wrongAttemptCount, setWrongAttemptCount] = useState(0)
-  const [problem, setProblem] = useState<CodeRefusal | 'incomplete'>()
+  const [problem, setProblem] = useState<CodeRefusal | 'incomplete' | 'interrupted'>()
 
-  const handleError = (error: Error): void => {
+  const handleError = (error: Error, isRetry: boolean): void => {
     // After any other failure the digits stay, so that the user can retry them.
     if (getErrorCode(error) === 'invalid_credentials') {
       setCode('')
       setWrongAttemptCount(wrongAttemptCount + 1)
-      setProblem(getCodeRefusal(Date.now() - requestedAt, wrongAttemptCount + 1))
+      // A code is single-use, and a request that got no response may have consumed it.
+      setProblem(isRetry ? 'interrupted' : getCodeRefusal(Date.now() - requestedAt, wrongAttemptCount + 1))
     }
   }
 
   const verifyCode = (digits: string): void => {
+    const isRetry = digits === code && isOutcomeUnknown(verification.error)
     setProblem(undefined)
-    verification.submit({ email, code: digits }, { onSuccess: (result) => onVerified(result), onError: handleError })
+    verification.submit(
+      { email, code: digits },
+      { onSuccess: (result) => onVerified(result), onError: (error) => handleError(error, isRetry) },
+    )
   }
 
   const changeCode = (text: string): void => {
-    const digits = extractCodeDigits(text)
+    const digits = extractCodeDigits(text, code)
     setCode(digits)
     if (digits.length === CODE_LENGTH && digits !== code) {
       verifyCode(digits)
