@@ -18,7 +18,7 @@ export const readMails = (email: string): z.infer<typeof mailSchema>[] => {
 }
 
 const readCodes = (email: string): string[] =>
-  readMails(email).flatMap(({ text }) => text.match(/(?<=\s)\d{6}\b/) ?? [])
+  readMails(email).flatMap(({ text }) => text.match(/(?<=code is )\d{6}/) ?? [])
 
 /** Runs `requestCode` and returns the sign-in code that arrives for `email` as a result. */
 export const receiveCode = async (email: string, requestCode: () => Promise<unknown>): Promise<string> => {

@@ -85,7 +85,14 @@ const Header = ({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   barWithButton: { paddingLeft: spacing.xs },
   avatar: { padding: spacing.xs },
 })
