@@ -25,6 +25,11 @@ const storePhoto = async ({ uri, width, height }: ImagePicker.ImagePickerAsset):
   }
   const image = await context.renderAsync()
   const savedImage = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+  // The decoded bitmaps are native memory, which would otherwise be held until a garbage collection.
+  context.release()
+  image.release()
+  // The picker's copy has the original metadata, and would outlive the draft.
+  new File(uri).delete()
 
   // The result is in the cache directory, which the system may empty at any time.
   const file = new File(savedImage.uri)

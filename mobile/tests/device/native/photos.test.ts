@@ -32,6 +32,9 @@ jest.mock('expo-file-system', () => {
       return this.uri.split('/').at(-1)
     }
     create() {}
+    delete() {
+      mockDeleteFile(this.uri)
+    }
     move(directory: Entry) {
       this.uri = `${directory.uri}/${this.name}`
     }
@@ -44,6 +47,8 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
 
 const networking = jest.requireMock('react-native/Libraries/Network/RCTNetworking').default
 const resize = jest.fn()
+const release = jest.fn()
+const mockDeleteFile = jest.fn()
 
 const buildPickerResult = (width = 4000, height = 3000): ImagePicker.ImagePickerResult => ({
   canceled: false,
@@ -58,8 +63,8 @@ const setCameraGranted = (granted: boolean) =>
 beforeEach(() => {
   setCameraGranted(true)
   jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(buildPickerResult())
-  const image = { saveAsync: async () => ({ uri: 'file:///cache/shrunk.jpg' }) }
-  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ resize, renderAsync: async () => image } as never)
+  const image = { release, saveAsync: async () => ({ uri: 'file:///cache/shrunk.jpg' }) }
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ resize, release, renderAsync: async () => image } as never)
 })
 
 it('passes a picked photo to the native network layer as a multipart file part', async () => {
@@ -97,6 +102,18 @@ it.each([
   await photos.pickPhoto('library')
 
   expect(resize.mock.calls).toEqual(expectedCalls)
+})
+
+it('deletes the picker’s full-size copy', async () => {
+  await photos.pickPhoto('camera')
+
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/original.heic']])
+})
+
+it('releases the manipulation context and its image', async () => {
+  await photos.pickPhoto('camera')
+
+  expect(release).toHaveBeenCalledTimes(2)
 })
 
 it('reports a denied camera', async () => {
