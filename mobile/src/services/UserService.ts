@@ -15,10 +15,9 @@ export const updateUser = async (userId: string, body: api.UserUpdate): Promise<
 
 /** Repeats a `createUser` that got no response. A user that it created is returned, not refused as a duplicate. */
 export const retryCreateUser = async (body: api.UserCreate): Promise<api.UserDetail> => {
-  const storedName = body.name.normalize().replace(/\s+/g, ' ')
   const { items } = await listUsers({ q: body.email })
   const createdUser = items.find(
-    ({ name, email, displayStatus }) => displayStatus === 'invited' && name === storedName && email === body.email,
+    ({ name, email, displayStatus }) => displayStatus === 'invited' && name === body.name && email === body.email,
   )
   return createdUser ? updateUser(createdUser.id, body) : createUser(body)
 }

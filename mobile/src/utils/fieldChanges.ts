@@ -45,6 +45,10 @@ const formatValue = (field: string, value: FieldChange['newValue'], currency: Cu
   if (typeof value === 'boolean') {
     return t(value ? 'audit.statuses.active' : 'audit.statuses.inactive')
   }
+  // Only an Admin, who covers every location, is assigned none.
+  if (field === 'locations' && value?.length === 0) {
+    return t('users.allLocations')
+  }
   return value?.join(', ') || t('audit.noValue')
 }
 

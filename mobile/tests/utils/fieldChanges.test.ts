@@ -11,7 +11,7 @@ it.each([
   ['creditLimitMinor', 0, 525_000, 'Credit limit', '₦0.00', '₦5,250.00'],
   ['cylinderKg', '14.000', '16.5', 'Cylinder capacity', '14 kg', '16.5 kg'],
   ['cylinderTestDueOn', null, '2029-03-14', 'Cylinder test due', 'None', '14 Mar 2029'],
-  ['locations', [], ['Ikeja', 'Lekki'], 'Locations', 'None', 'Ikeja, Lekki'],
+  ['locations', [], ['Ikeja', 'Lekki'], 'Locations', 'all locations', 'Ikeja, Lekki'],
   ['tag', '7K4M92QD', '4TX18MB2', 'Tag', '7K4M-92QD', '4TX1-8MB2'],
   ['ownerName', 'car', '<b>A & B</b>', 'Owner', 'car', '<b>A & B</b>'],
   ['fieldOfLaterRelease', 'a', 'b', 'Other detail', 'a', 'b'],

@@ -13,11 +13,11 @@ interface LinkedAuditRowProps {
 /** An audit row that opens its subject. An In-charge's feed holds only entities that the role has screens for. */
 const LinkedAuditRow = ({ entry, caption }: LinkedAuditRowProps): ReactNode => {
   const navigation = useNavigation()
-  const { action, entity, entityId, vehicleId } = entry
+  const { entity, entityId, vehicleId } = entry
   const openVehicle = vehicleId ? () => navigation.navigate('VehicleDetail', { vehicleId }) : undefined
 
   const handlersByEntity: Record<Entity, (() => void) | undefined> = {
-    user: action === 'user.deleted' ? undefined : () => navigation.navigate('UserDetail', { userId: entityId }),
+    user: () => navigation.navigate('UserDetail', { userId: entityId }),
     location: () => navigation.navigate('LocationDetail', { locationId: entityId }),
     tag_batch: () => navigation.navigate('TagBatch', { batchId: entityId }),
     vehicle: openVehicle,

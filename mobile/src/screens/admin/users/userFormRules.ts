@@ -11,7 +11,10 @@ export type UserValues = Required<UserCreate>
 
 export const userFormSchema = z
   .object({
-    name: buildTextSchema(zUserCreate.shape.name, t('users.form.nameRequired')),
+    // Normalised as the server stores it, because `retryCreateUser` and `getUserChanges` compare names.
+    name: buildTextSchema(zUserCreate.shape.name, t('users.form.nameRequired')).overwrite((name) =>
+      name.normalize().replace(/\s+/g, ' '),
+    ),
     email: emailSchema,
     role: z.enum(zRole.options, t('users.form.roleRequired')),
     locationIds: z.array(z.string()),

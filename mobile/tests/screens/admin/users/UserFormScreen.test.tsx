@@ -6,7 +6,7 @@ import { openUserDetail, openUserList } from '../../../support/userSteps'
 const fillNewAdminForm = async (email: string) => {
   await openUserList()
   await pressButton('Add')
-  await fillField('Name', 'Ngozi  Eze')
+  await fillField('Name', 'Ngozi Eze')
   await fillField('Login email', email)
   fireEvent.press(screen.getByRole('radio', { name: /^Admin/ }))
 }

@@ -1,4 +1,4 @@
-import { getUserChanges, type UserValues } from '@/screens/admin/users/userFormRules'
+import { getUserChanges, userFormSchema, type UserValues } from '@/screens/admin/users/userFormRules'
 
 const VALUES: UserValues = { name: 'Ada Obi', email: 'ada@example.com', role: 'filler', locationIds: ['a', 'b'] }
 
@@ -14,4 +14,8 @@ it.each<Partial<UserValues>>([
 
 it('ignores the order of locations', () => {
   expect(getUserChanges(VALUES, { ...VALUES, locationIds: ['b', 'a'] })).toEqual({})
+})
+
+it('normalises the spaces and accents of a name', () => {
+  expect(userFormSchema.parse({ ...VALUES, name: ' Ade\u0301   Obi ' }).name).toBe('Ad\u00e9 Obi')
 })
