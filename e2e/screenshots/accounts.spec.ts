@@ -1,5 +1,6 @@
 import { recordTopup } from '../support/accountSteps'
 import { openAccount, openAddForm } from '../support/adminSteps'
+import { selectDateRange } from '../support/dateSteps'
 import { expect, test } from '../support/screenshotFixtures'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
@@ -155,12 +156,7 @@ test('statement', async ({ app, captureScreen }) => {
   await expect(app.getText('Closing balance')).toBeVisible()
   await captureScreen('accounts/statement')
 
-  await app.pressButton('Dates')
-  await app.pressButton(/^From/)
-  await app.answerPicker('2020-01-01')
-  await app.pressButton(/^To:/)
-  await app.answerPicker('2020-01-31')
-  await app.pressButton('Apply')
+  await selectDateRange(app, '2020-01-01', '2020-01-31')
   await expect(app.getText('No activity in this period')).toBeVisible()
   await captureScreen('accounts/statement-empty')
 })

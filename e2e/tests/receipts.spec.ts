@@ -1,5 +1,6 @@
 import * as api from '@/services/generated'
 
+import { selectDateRange } from '../support/dateSteps'
 import { expect, test } from '../support/fixtures'
 import { openReceipt, voidFill } from '../support/receiptSteps'
 
@@ -37,12 +38,7 @@ test('the date filter hides receipts outside its range', async ({ app, station }
   await app.open(await station.getStaff('filler'))
   await app.openTab('Receipts')
 
-  await app.pressButton('Dates')
-  await app.pressButton(/^From/)
-  await app.answerPicker('2020-01-01')
-  await app.pressButton(/^To:/)
-  await app.answerPicker('2020-01-31')
-  await app.pressButton('Apply')
+  await selectDateRange(app, '2020-01-01', '2020-01-31')
 
   await expect(app.getText('Nothing matches')).toBeVisible()
 })

@@ -1,4 +1,4 @@
-import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { ListReceiptsData, ListReceiptsResponse, ReceiptDetail } from '@/services/generated'
 import * as ReceiptService from '@/services/ReceiptService'

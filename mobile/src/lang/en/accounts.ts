@@ -60,9 +60,9 @@ export const accounts = {
     topup: { title: 'Record top-up', confirmTitle: 'Record a top-up of %{amount}?', saved: 'Top-up recorded' },
     adjustment: { title: 'Adjust balance', confirmTitle: 'Adjust by %{amount}?', saved: 'Balance adjusted' },
     amountLabels: { topup: 'Amount received', adjustment: 'Amount' },
-    noteLabels: { topup: 'Note (optional)', adjustment: 'Note' },
+    noteLabels: { topup: 'Reference or note (optional)', adjustment: 'Note' },
     noteHelp: {
-      topup: 'Shows on the statement, such as a transfer reference.',
+      topup: 'Shows on the customer’s statement.',
       adjustment: 'Why the balance changes. It shows on the statement.',
     },
     noteRequired: 'Say why the balance changes.',

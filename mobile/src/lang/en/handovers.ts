@@ -55,6 +55,7 @@ export const handovers = {
     cashRequired: 'Enter the cash counted, or 0 if there is none.',
     slipsHint: 'Leave empty if there are none',
     noteHint: 'Needed if the count is over or short',
+    notePrompt: '%{difference}. Add a note.',
     noteRequired: 'Explain why the count is %{difference}.',
     changed: 'This was %{amount} when you began. The fills changed, or someone else counted them.',
     leaveMessage: 'This handover may already be saved. Look in past handovers before you count again.',

@@ -50,7 +50,7 @@ export const receipts = {
     modes: {
       replace: {
         label: 'Issue a corrected receipt',
-        description: 'The gas was sold, but a detail is wrong',
+        description: 'Gas was sold; a detail is wrong',
         submit: 'Void and replace',
       },
       void: { label: 'Void only', description: 'No gas was sold', submit: 'Void receipt' },
@@ -60,6 +60,7 @@ export const receipts = {
     paymentTitle: 'How was it paid?',
     newAmount: 'New amount',
     unchanged: 'Nothing has changed. Correct a detail, or choose Void only.',
+    exceedsFunds: 'The account can’t pay for this. Check it, or choose Cash.',
     reasonTitle: 'What went wrong',
     reasons: {
       quantity: 'Wrong quantity',
@@ -71,8 +72,8 @@ export const receipts = {
     paidInCash: 'The driver paid the Filler',
     paidByAccount: 'Charged to %{name}',
     confirmTitle: 'Void this receipt?',
-    confirmReplacement: '%{receiptNo} is cancelled for good, and %{regNumber} gets a new receipt:\n\n%{details}',
-    confirmVoid: '%{receiptNo}, the %{amount} sale to %{regNumber}, is cancelled for good.',
+    confirmReplacement: '%{receiptNo} is cancelled for good.\n\n%{regNumber} gets a new receipt:\n%{details}',
+    confirmVoid: '%{receiptNo} is cancelled for good.\n\n%{regNumber} is no longer charged %{amount}.',
     leaveMessage: 'This correction may already be saved. The receipt shows the result once you are online.',
     replaced: 'Fill corrected by %{name}',
     voided: 'Receipt voided by %{name}',

@@ -36,8 +36,10 @@ const CashCountForm = ({ snapshot, onSnapshotStale, onRecorded }: CashCountFormP
     note: '',
   })
   const { control, clearErrors } = form
-  const [cashCountedMinor, slipsMinor] = useWatch({ control, name: ['cashCountedMinor', 'slipsMinor'] })
+  const [cashCountedMinor, slipsMinor, note] = useWatch({ control, name: ['cashCountedMinor', 'slipsMinor', 'note'] })
   const differenceMinor = previewDifferenceMinor({ cashCountedMinor, slipsMinor }, expectedMinor, currency)
+  const difference = differenceMinor === null ? null : describeDifference(differenceMinor, currency)
+  const needsNote = differenceMinor !== 0 && note.trim() === ''
   const submission = useIdempotentForm({
     form,
     mutation: useCreateHandover(snapshot),
@@ -58,8 +60,12 @@ const CashCountForm = ({ snapshot, onSnapshotStale, onRecorded }: CashCountFormP
     <ScrollContent
       footer={
         <>
-          {!isUnconfirmed && differenceMinor !== null && (
-            <Banner {...describeDifference(differenceMinor, currency)} isAnnounced={false} />
+          {!isUnconfirmed && difference && (
+            <Banner
+              tone={difference.tone}
+              text={needsNote ? t('handovers.count.notePrompt', { difference: difference.text }) : difference.text}
+              isAnnounced={false}
+            />
           )}
           <IdempotentSubmitButton label={t('handovers.count.submit')} submission={submission} />
         </>

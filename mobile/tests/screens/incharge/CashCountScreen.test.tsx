@@ -15,7 +15,7 @@ it('shows the difference while the count is typed', async () => {
 
   await fillField('Cash counted', '10,000')
 
-  expect(await screen.findByText('₦500.00 short')).toBeOnTheScreen()
+  expect(await screen.findByText('₦500.00 short. Add a note.')).toBeOnTheScreen()
 })
 
 it('keeps the expected amount when a live event announces another fill', async () => {

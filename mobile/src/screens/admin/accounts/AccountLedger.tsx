@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import Button from '@/components/Button'
 import Footer from '@/components/Footer'
@@ -9,7 +9,7 @@ import StateView from '@/components/StateView'
 import { useAccountLedger } from '@/hooks/useAccounts'
 import { t } from '@/lang/i18n'
 import type { AccountOption } from '@/services/generated'
-import { layout } from '@/theme/layout'
+import { layout, spacing } from '@/theme/layout'
 
 import { getEntryAction } from './entryFormRules'
 import EntryRow from './EntryRow'
@@ -51,12 +51,17 @@ const AccountLedger = ({ account: { id: accountId, kind }, ...listProps }: Accou
           <Button
             label={t(`accounts.entry.${getEntryAction('topup', kind)}.title`)}
             onPress={() => navigation.navigate('AccountEntryForm', { accountId, kind: 'topup' })}
-            style={layout.fill}
+            style={styles.primaryButton}
           />
         </View>
       </Footer>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // The default padding wraps the label on a 320-point screen.
+  primaryButton: { flex: 1, paddingHorizontal: spacing.xs },
+})
 
 export default AccountLedger

@@ -7,7 +7,7 @@ import { t } from '@/lang/i18n'
 import type { AccountSummary } from '@/services/generated'
 import { formatMoney } from '@/utils/money'
 
-import { FUNDS_WARNING_TONES, getBalanceCaption, getFundsWarning } from './accountBalance'
+import { getBalanceCaption } from './accountBalance'
 
 interface AccountRowProps {
   account: AccountSummary
@@ -16,7 +16,6 @@ interface AccountRowProps {
 const AccountRow = ({ account }: AccountRowProps): ReactNode => {
   const navigation = useNavigation()
   const currency = useCurrency()
-  const warning = getFundsWarning(account)
 
   return (
     <AmountRow
@@ -24,7 +23,7 @@ const AccountRow = ({ account }: AccountRowProps): ReactNode => {
       subtitle={t(`accounts.kinds.${account.kind}`)}
       amountText={formatMoney(Math.abs(account.balanceMinor), currency)}
       caption={getBalanceCaption(account)}
-      captionColor={warning ? FUNDS_WARNING_TONES[warning] : undefined}
+      captionColor={account.needsAttention ? 'warning' : undefined}
       onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
     />
   )

@@ -7,7 +7,7 @@ import { t } from '@/lang/i18n'
 import type { AccountSummary } from '@/services/generated'
 import type { ColorName } from '@/theme/colors'
 
-import { type BalanceState, FUNDS_WARNING_TONES, getBalanceState, getFundsWarning } from './accountBalance'
+import { type BalanceState, getBalanceState, getFundsWarning } from './accountBalance'
 import CreditUsage from './CreditUsage'
 
 const AMOUNT_COLORS: Record<BalanceState, ColorName> = {
@@ -39,13 +39,7 @@ const BalanceCard = ({ account }: BalanceCardProps): ReactNode => {
       }}
     >
       {account.kind === 'credit' && <CreditUsage account={account} />}
-      {warning && (
-        <Banner
-          tone={FUNDS_WARNING_TONES[warning]}
-          isAnnounced={false}
-          text={t(`accounts.balance.notices.${warning}`)}
-        />
-      )}
+      {warning && <Banner tone="warning" text={t(`accounts.balance.notices.${warning}`)} />}
     </AmountCard>
   )
 }

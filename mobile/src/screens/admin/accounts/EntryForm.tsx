@@ -79,6 +79,7 @@ const EntryForm = ({ account, kind }: EntryFormProps): ReactNode => {
         name="amountMinor"
         label={t(`accounts.entry.amountLabels.${kind}`)}
         editable={!isLocked}
+        autoFocus={kind === 'topup'}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('note')}
       />

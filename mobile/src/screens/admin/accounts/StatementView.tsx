@@ -18,7 +18,6 @@ import type { DateRange } from '@/utils/dates'
 import { getMonthRange, type MonthPeriod } from '@/utils/monthPeriods'
 import { getBusinessDate } from '@/utils/reportPeriods'
 
-
 import EntryRow from './EntryRow'
 import { buildStatementFileName } from './statement'
 import { buildStatementHtml } from './statementHtml'

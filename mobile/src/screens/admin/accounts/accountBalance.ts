@@ -3,10 +3,7 @@ import type { AccountKind, AccountSummary } from '@/services/generated'
 import { type Currency, formatMoney } from '@/utils/money'
 
 export type BalanceState = 'owed' | 'inCredit' | 'held' | 'overdrawn'
-
-export const FUNDS_WARNING_TONES = { nearLimit: 'warning', atLimit: 'error', low: 'warning', empty: 'error' } as const
-
-type FundsWarning = keyof typeof FUNDS_WARNING_TONES
+type FundsWarning = 'nearLimit' | 'atLimit' | 'low' | 'empty'
 type AccountFunds = Pick<AccountSummary, 'kind' | 'availableMinor' | 'needsAttention'>
 
 /** A credit account's balance is the amount owed; an advance account's is the money held. */

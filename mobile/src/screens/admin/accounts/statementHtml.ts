@@ -22,6 +22,7 @@ const COLUMNS = ['date', 'details', 'kg', 'price', 'amount', 'balance'] as const
 const STYLE_ELEMENT = `<style>
   @page { size: A4; margin: 14mm; }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  html { background: ${lightColors.surface}; }
   body { font: 9.5pt/1.4 -apple-system, Roboto, sans-serif; color: ${lightColors.text}; font-variant-numeric: tabular-nums; }
   header { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 8pt; font-size: 12pt; border-bottom: 3pt solid ${lightColors.brand}; }
   header strong { font-size: 17pt; }

@@ -9,7 +9,6 @@ import type { StackScreenProps } from '@/navigation/routes'
 import ArmDetails from './ArmDetails'
 import { listArms } from './equipment'
 
-
 const ArmDetailScreen = ({ route }: StackScreenProps<'ArmDetail'>): ReactNode => {
   const query = useLocation(route.params.locationId)
   const arm = listArms(query.data?.dispensers ?? []).find(({ id }) => id === route.params.armId)

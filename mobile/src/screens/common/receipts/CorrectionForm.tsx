@@ -1,5 +1,5 @@
 import BigNumber from 'bignumber.js'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
@@ -46,8 +46,11 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
     paymentType: receipt.paymentType,
     reason: '',
   })
-  const { control } = form
-  const [mode, quantityKg, pricePerKgMinor] = useWatch({ control, name: ['mode', 'quantityKg', 'pricePerKgMinor'] })
+  const { control, trigger } = form
+  const [mode, quantityKg, pricePerKgMinor, paymentType] = useWatch({
+    control,
+    name: ['mode', 'quantityKg', 'pricePerKgMinor', 'paymentType'],
+  })
   const amountMinor = mode === 'replace' ? previewAmountMinor({ quantityKg, pricePerKgMinor }, context) : null
   const presetReasons = listPresetReasons(mode, canChangePrice)
   const submission = useIdempotentForm({
@@ -58,6 +61,14 @@ const CorrectionForm = ({ receipt, options }: CorrectionFormProps): ReactNode =>
     onRefusal: (error) => showSubmitError(form, error, { quantity_exceeds_capacity: 'quantityKg' }),
   })
   const { isLocked } = submission
+
+  // The quantity field shows the errors of the whole replacement, which another price or payment can resolve.
+  const hasQuantityError = form.formState.errors.quantityKg !== undefined
+  useEffect(() => {
+    if (hasQuantityError) {
+      void trigger('quantityKg')
+    }
+  }, [hasQuantityError, trigger, pricePerKgMinor, paymentType])
 
   // A preset reason of the other mode would be printed on the void receipt. A typed reason is kept.
   const selectMode = (newMode: CorrectionMode): void => {

@@ -35,8 +35,7 @@ const ReplacementFields = ({
 }: ReplacementFieldsProps): ReactNode => {
   const { options, currency } = context
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  // The quantity field shows "Nothing has changed", which another payment type resolves.
-  const payment = useController({ control, name: 'paymentType', rules: { deps: 'quantityKg' } })
+  const payment = useController({ control, name: 'paymentType' })
   const paymentContext = { account: getCorrectionAccount(options), amountMinor, currency }
   const selectedOption = buildPaymentOption(payment.field.value, paymentContext)
   const paymentOptions = buildPaymentOptions(paymentContext).map((option) => ({

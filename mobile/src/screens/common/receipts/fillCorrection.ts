@@ -90,7 +90,7 @@ export const buildCorrectionSchema = (context: CorrectionContext): z.ZodType<Cor
       reason: reasonSchema,
     })
     .refine(isChanged, { path: ['quantityKg'], error: t('receipts.correction.unchanged') })
-    .refine(isPayable, { path: ['paymentType'] })
+    .refine(isPayable, { path: ['quantityKg'], error: t('receipts.correction.exceedsFunds') })
     .transform(({ mode, reason, ...replacement }): Correction => ({ reason, replacement }))
 
   // The form keeps the replacement's fields in both modes, so that switching back loses nothing.
@@ -102,10 +102,10 @@ export const buildCorrectionConfirmation = (
   { receipt, currency }: CorrectionContext,
 ): Confirmation => {
   const { receiptNo, regNumber } = receipt
-  const question = { title: t('receipts.correction.confirmTitle', { receiptNo }), isDestructive: true }
+  const question = { title: t('receipts.correction.confirmTitle'), isDestructive: true }
   if (!replacement) {
     const amount = formatMoney(receipt.amountMinor, currency)
-    const message = t('receipts.correction.confirmVoid', { regNumber, amount })
+    const message = t('receipts.correction.confirmVoid', { receiptNo, regNumber, amount })
     return { ...question, message, confirmLabel: t('receipts.correction.modes.void.submit') }
   }
   const details = joinDetails(
@@ -113,6 +113,6 @@ export const buildCorrectionConfirmation = (
     formatMoney(calculateAmountMinor(replacement.quantityKg, replacement.pricePerKgMinor), currency),
     t(`common.paymentTypes.${replacement.paymentType}`),
   )
-  const message = t('receipts.correction.confirmReplacement', { regNumber, details })
+  const message = t('receipts.correction.confirmReplacement', { receiptNo, regNumber, details })
   return { ...question, message, confirmLabel: t('receipts.correction.modes.replace.submit') }
 }

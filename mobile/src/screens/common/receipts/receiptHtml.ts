@@ -2,6 +2,7 @@ import html from 'html-template-tag'
 
 import { t } from '@/lang/i18n'
 import type { ReceiptDetail } from '@/services/generated'
+import { lightColors } from '@/theme/colors'
 import { formatDateTime } from '@/utils/dates'
 import { type Currency, formatMoneyWithCode } from '@/utils/money'
 
@@ -9,6 +10,7 @@ import { buildReceiptSections, type ReceiptField } from './receiptDetails'
 
 // Black only and at most 80 mm wide, so that it prints on a thermal roll as well as on a sheet.
 const STYLES = `
+  html { background: ${lightColors.surface}; }
   body { max-width: 80mm; margin: 0 auto; padding: 6mm 3mm; font: 10pt/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
   header, footer { text-align: center; }
   h1, p, dl, dd { margin: 0; }

@@ -6,6 +6,12 @@ import { openReceipt, selectOption } from '../../../support/recordScreens'
 import { fakeApi, fillField, pressButton } from '../../../support/renderApp'
 
 const CASH_OPTIONS = { maxQuantityKg: '15.400', accountKind: null, accountName: null, availableMinor: null }
+const ADVANCE_OPTIONS = {
+  ...CASH_OPTIONS,
+  accountKind: 'advance',
+  accountName: 'Metro Cabs',
+  availableMinor: 600_000,
+} as const
 
 const openCorrection = async (values: Partial<ReceiptDetail> = {}) => {
   const { receipt } = await openReceipt('incharge', { correctionOptions: CASH_OPTIONS, ...values })
@@ -60,24 +66,29 @@ it.each([
 })
 
 it('retries an unconfirmed correction that the account’s funds no longer cover', async () => {
-  const options = {
-    ...CASH_OPTIONS,
-    accountKind: 'advance',
-    accountName: 'Metro Cabs',
-    availableMinor: 600_000,
-  } as const
-  const receipt = await openCorrection({ paymentType: 'advance', correctionOptions: options })
+  const receipt = await openCorrection({ paymentType: 'advance', correctionOptions: ADVANCE_OPTIONS })
   const path = `/fills/${receipt.id}/void`
   fakeApi.stubError('POST', path, 500, 'internal_error')
   await fillField('Quantity', '12')
   await pressButton('Wrong quantity')
   await pressButton('Void and replace')
   await screen.findByLabelText('Void this receipt?')
-  receipt.correctionOptions = { ...options, availableMinor: 525_000 }
+  receipt.correctionOptions = { ...ADVANCE_OPTIONS, availableMinor: 525_000 }
   await confirmCorrection('Void and replace')
   await screen.findByText(/^Not enough/)
 
   await pressButton('Try again')
 
   await waitFor(() => expect(fakeApi.getRequests('POST', path)).toHaveLength(2))
+})
+
+it('clears the error of an unchanged replacement when the payment type changes', async () => {
+  await openCorrection({ paymentType: 'advance', correctionOptions: ADVANCE_OPTIONS })
+  await pressButton('Void and replace')
+  await screen.findByText(/^Nothing has changed/)
+
+  await pressButton(/^Payment/)
+  await selectOption(/Cash/)
+
+  await waitFor(() => expect(screen.queryByText(/^Nothing has changed/)).toBeNull())
 })

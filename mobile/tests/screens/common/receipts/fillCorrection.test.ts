@@ -1,4 +1,5 @@
 import {
+  buildCorrectionConfirmation,
   buildCorrectionSchema,
   type CorrectionContext,
   previewAmountMinor,
@@ -37,8 +38,8 @@ it.each([
   [{ quantityKg: '15.401' }, 'quantityKg'],
   [{ quantityKg: '1,2.3' }, 'quantityKg'],
   [{ pricePerKgMinor: '' }, 'pricePerKgMinor'],
-  [{ quantityKg: '6.001', paymentType: 'advance' }, 'paymentType'],
-  [{ paymentType: 'credit' }, 'paymentType'],
+  [{ quantityKg: '6.001', paymentType: 'advance' }, 'quantityKg'],
+  [{ paymentType: 'credit' }, 'quantityKg'],
   [{ mode: 'void', reason: ' ' }, 'reason'],
 ])('refuses %j at %s', (values, field) => {
   expect(parseCorrection(values).error?.issues).toMatchObject([{ path: [field] }])
@@ -49,4 +50,14 @@ it.each([
   ['', '500', null],
 ])('previews %j kg at %j as %j', (quantityKg, pricePerKgMinor, expected) => {
   expect(previewAmountMinor({ quantityKg, pricePerKgMinor }, CONTEXT)).toBe(expected)
+})
+
+it.each([
+  [null, '₦5,250.00'],
+  [{ quantityKg: '4', pricePerKgMinor: 50_000, paymentType: 'cash' }, '₦2,000.00'],
+] as const)('names the receipt and the amount when it confirms replacement %j', (replacement, expectedAmount) => {
+  const { message } = buildCorrectionConfirmation({ reason: 'Typo', replacement }, CONTEXT)
+
+  expect(message).toContain(CONTEXT.receipt.receiptNo)
+  expect(message).toContain(expectedAmount)
 })
