@@ -32,7 +32,7 @@ class OutboxMail(Table, table=True):
     kind: MailKind = Field(sa_type=build_enum_type(MailKind))
     state: DeliveryState = Field(default=DeliveryState.WAITING, sa_type=build_enum_type(DeliveryState))
     # None once the mail is sent or its address is permanently refused.
-    next_attempt_at: datetime | None = Field(default_factory=get_current_time)
+    next_attempt_at: datetime | None = None
     sent_at: datetime | None = None
     created_at: datetime = Field(default_factory=get_current_time)
 

@@ -23,7 +23,7 @@ RETRY_INTERVAL = timedelta(seconds=SEND_TIMEOUT_SECONDS + 10)
 async def queue_mail(session: AsyncSession, user_id: UUID, kind: MailKind) -> None:
     """Replace the mail of `kind` for `user_id` with a new one. The caller holds the user's row lock."""
     await delete_mail(session, user_id, kind)
-    mail = OutboxMail(user_id=user_id, kind=kind)
+    mail = OutboxMail(user_id=user_id, kind=kind, next_attempt_at=get_current_time())
     session.add(mail)
     run_after_commit(session, lambda redis: enqueue_send_job(redis, mail.id))
 

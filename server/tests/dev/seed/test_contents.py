@@ -8,6 +8,7 @@ from fillgate.core.clock import get_current_time
 from fillgate.fills.models import Fill
 from fillgate.handovers.models import CashHandover
 from fillgate.locations.models import Location, ReceiptCounter
+from fillgate.mail.outbox import list_due_mail_ids
 from fillgate_dev.paths import SAMPLE_CODES_PATH
 from fillgate_dev.seed.database import DatabaseNotEmptyError, seed_database
 from fillgate_dev.seed.users import LOGIN_EMAILS, LOGIN_PASSWORD
@@ -106,3 +107,8 @@ async def test_each_void_follows_its_handover_within_a_day(factory):
     delays = [fill.voided_at - (await factory.get_row(CashHandover, fill.handover_id)).at for fill in void_fills]
 
     assert timedelta(0) < min(delays) <= max(delays) < timedelta(days=1)
+
+
+async def test_no_mail_is_due(factory):
+    async with factory.session_factory() as session:
+        assert await list_due_mail_ids(session) == []
