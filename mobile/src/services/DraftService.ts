@@ -2,11 +2,11 @@ import type { Photos } from '@/device/Device'
 import { type Draft, getDraft, removeDraft, setPickerDraftId, updateDraft, useDraftStore } from '@/stores/draftStore'
 import { getChanges } from '@/utils/changes'
 import type { PhotoListUpdater } from '@/utils/formPhotos'
-import type { VehicleFields } from './vehicleFormRules'
 
 import type { VehicleDetail } from './generated'
 import { deletePhotoFiles, syncPhotos, type UploadContext } from './photoSync'
 import * as RegistrationService from './RegistrationService'
+import type { VehicleFields } from './vehicleFormRules'
 import * as VehicleService from './VehicleService'
 
 export const buildPhotoUpdater =

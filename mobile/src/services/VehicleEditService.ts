@@ -1,8 +1,8 @@
 import { getChanges, hasChanges } from '@/utils/changes'
-import { getVehicleFields, type VehicleFields } from './vehicleFormRules'
 
 import type { VehicleDetail } from './generated'
 import { type PhotoSync, syncPhotos } from './photoSync'
+import { getVehicleFields, type VehicleFields } from './vehicleFormRules'
 import * as VehicleService from './VehicleService'
 
 interface VehicleEdit {

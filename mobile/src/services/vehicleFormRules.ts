@@ -3,11 +3,11 @@ import BigNumber from 'bignumber.js'
 import * as z from 'zod'
 
 import { t } from '@/lang/i18n'
-import type { VehicleSummary } from './generated'
-import { zAccountOption, zVehicleCreate } from './generated/zod.gen'
-
 import { buildTextSchema, kilogramsSchema } from '@/utils/fieldSchemas'
 import { buildRegNumberKey, normalizePhone, normalizeRegNumber } from '@/utils/vehicleText'
+
+import type { VehicleSummary } from './generated'
+import { zAccountOption, zVehicleCreate } from './generated/zod.gen'
 
 const apiFields = zVehicleCreate.shape
 

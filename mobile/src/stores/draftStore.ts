@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
+import { buildEmptyValues, type VehicleFields, type VehicleFormValues } from '@/services/vehicleFormRules'
 import { hasChanges } from '@/utils/changes'
 import { generateClientKey } from '@/utils/clientKey'
 import type { FormPhoto } from '@/utils/formPhotos'
-import { buildEmptyValues, type VehicleFields, type VehicleFormValues } from '@/services/vehicleFormRules'
 
 export interface DraftTag {
   /** The payload, or the short code if that was typed offline. */

@@ -1,4 +1,3 @@
-import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -13,6 +12,7 @@ import { getErrorCode, getErrorText } from '@/services/ApiError'
 import type { GateEntrySummary, ScannedVehicle, VehicleScan } from '@/services/generated'
 import { layout } from '@/theme/layout'
 import { type GateResult, listRejectionReasons, RESULTS_BY_ERROR_CODE } from '@/utils/gateResults'
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 
 import GateResultCard from './GateResultCard'
 import GateVehicleDetails from './GateVehicleDetails'

@@ -1,4 +1,3 @@
-import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -6,6 +5,7 @@ import Button from '@/components/Button'
 import ReasonSheet from '@/components/ReasonSheet'
 import { t } from '@/lang/i18n'
 import { layout } from '@/theme/layout'
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 
 const COMMON_REASONS = [
   t('review.rejection.plateUnreadable'),

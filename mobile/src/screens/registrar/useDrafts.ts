@@ -1,4 +1,3 @@
-import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
@@ -10,6 +9,7 @@ import { t } from '@/lang/i18n'
 import * as DraftService from '@/services/DraftService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { type Draft, getDraft, listUserDrafts, useDraftStore } from '@/stores/draftStore'
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { showToast } from '@/utils/toast'
 import { normalizeRegNumber } from '@/utils/vehicleText'
 

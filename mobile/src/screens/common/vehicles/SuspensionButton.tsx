@@ -1,4 +1,3 @@
-import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { type ReactNode, useState } from 'react'
 
 import Button from '@/components/Button'
@@ -10,6 +9,7 @@ import type { VehicleDetail, VehicleReasonRequest, VehicleVersionRequest } from 
 import * as VehicleService from '@/services/VehicleService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { layout } from '@/theme/layout'
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { showToast } from '@/utils/toast'
 
 const COMMON_REASONS = [
@@ -46,7 +46,7 @@ const SuspensionButton = ({ vehicle: { id, version, status, regNumber } }: Suspe
 
   const reinstateVehicle = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
-      title: t('vehicles.reinstatement.title', { regNumber }),
+      title: t('vehicles.reinstatement.title', { regNumber: preventHyphenBreaks(regNumber) }),
       message: t('vehicles.reinstatement.message'),
       confirmLabel: t('vehicles.reinstatement.action'),
     })

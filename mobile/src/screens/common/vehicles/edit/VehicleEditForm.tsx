@@ -11,11 +11,12 @@ import { useCurrentUser } from '@/hooks/useSession'
 import { showSubmitError } from '@/hooks/useZodForm'
 import { t } from '@/lang/i18n'
 import type { VehicleDetail } from '@/services/generated'
+import { getVehicleFields, type VehicleFields } from '@/services/vehicleFormRules'
 import { isStaleVersionError } from '@/services/VehicleService'
 import { requestConfirmation } from '@/stores/confirmationStore'
 import { getChanges } from '@/utils/changes'
+import { preventHyphenBreaks } from '@/utils/lineBreaks'
 import { showToast } from '@/utils/toast'
-import { getVehicleFields, type VehicleFields } from '@/services/vehicleFormRules'
 
 import EditNotices from './EditNotices'
 import LocationField from './LocationField'
@@ -45,7 +46,7 @@ const VehicleEditForm = ({ initialVehicle }: VehicleEditFormProps): ReactNode =>
     }
     const labels = names.map((name) => t(`registration.fields.${name}`).toLowerCase())
     return requestConfirmation({
-      title: t('registration.edit.reviewTitle', { regNumber: seenVehicle.regNumber }),
+      title: t('registration.edit.reviewTitle', { regNumber: preventHyphenBreaks(seenVehicle.regNumber) }),
       message: t('registration.edit.reviewMessage', { fields: labels.join(', ') }),
       confirmLabel: t('registration.edit.reviewConfirm'),
     })

@@ -9,10 +9,10 @@ import { useZodForm } from '@/hooks/useZodForm'
 import type { FieldChange, VehicleDetail } from '@/services/generated'
 import { deletePhotoFiles } from '@/services/photoSync'
 import { saveVehicleEdit } from '@/services/VehicleEditService'
+import { getFormValues, type VehicleFields, vehicleFormSchema } from '@/services/vehicleFormRules'
 import * as VehicleService from '@/services/VehicleService'
 import { getChanges } from '@/utils/changes'
 import { hasPhotoChanges, mergePhotos } from '@/utils/formPhotos'
-import { getFormValues, type VehicleFields, vehicleFormSchema } from '@/services/vehicleFormRules'
 
 import { listFieldChanges } from './vehicleChanges'
 
