@@ -46,7 +46,7 @@ test('cash count', async ({ app, captureScreen }) => {
   await expect(app.getField('Cash counted')).toBeVisible()
   await captureScreen('handovers/count')
 
-  await app.getField('Cash counted').fill('1,500')
+  await app.getField('Cash counted').fill('100')
   await app.pressButton('Record handover')
   await captureScreen('handovers/count-short')
 
