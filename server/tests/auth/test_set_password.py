@@ -75,6 +75,15 @@ async def test_common_or_personal_password_is_refused(client, body, text):
     assert (response.status_code, response.json()["code"]) == (422, "password_too_common")
 
 
+async def test_long_email_is_refused_as_password(client, body, factory, user):
+    email = "oluwadamilare.chukwuemeka.ogunlade-fashakin@example.com"
+    await factory.update_row(user, email=email)
+
+    response = await client.put("/me/password", json=body | {"newPassword": email})
+
+    assert (response.status_code, response.json()["code"]) == (422, "password_too_common")
+
+
 async def test_change_revokes_only_the_other_sessions(client, body, create_client, user):
     other_client = await create_client(user)
 

@@ -33,8 +33,9 @@ async def hash_password(password: str) -> str:
 async def hash_new_password(password: str, *, name: str, email: str) -> str:
     """Hash `password`, or raise `PasswordTooCommonError` if it is common or derived from `name` or `email`."""
     known_words = ["fillgate", name, *name.split(), email, email.partition("@")[0]]
+    known_prefixes = [word[:SCORED_PREFIX_LENGTH] for word in known_words]
     strength = await asyncio.get_running_loop().run_in_executor(
-        executor, zxcvbn, password[:SCORED_PREFIX_LENGTH], known_words
+        executor, zxcvbn, password[:SCORED_PREFIX_LENGTH], known_prefixes
     )
     if strength["score"] < MIN_STRENGTH_SCORE:
         message = "password is too common or too similar to the user's name or email"
