@@ -29,7 +29,11 @@ const ConfirmDialog = (): ReactNode => {
           overlayAccessibilityLabel={t('common.dismiss')}
           onDismiss={() => resolveConfirmation(false)}
           style={styles.modal}
-          contentContainerStyle={[layout.column, styles.dialog, { backgroundColor: colors.surface }]}
+          contentContainerStyle={[
+            layout.column,
+            styles.dialog,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
         >
           <ScrollView alwaysBounceVertical={false}>
             <View role="alertdialog" aria-label={request.title} style={styles.content}>
@@ -59,7 +63,7 @@ const ConfirmDialog = (): ReactNode => {
 
 const styles = StyleSheet.create({
   modal: { padding: spacing.xl },
-  dialog: { maxHeight: '100%', borderRadius: radius.sheet },
+  dialog: { maxHeight: '100%', borderWidth: 1, borderRadius: radius.sheet },
   content: { gap: spacing.sm, padding: 20 },
   message: { marginBottom: spacing.md },
 })

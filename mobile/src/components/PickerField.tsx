@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.control - 2,
+    paddingVertical: spacing.md,
     paddingLeft: 15,
     paddingRight: spacing.md,
   },

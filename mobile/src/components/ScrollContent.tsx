@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react'
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { type PropsWithChildren, type ReactNode, type Ref, use, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import {
   KeyboardAwareScrollView,
@@ -25,6 +26,7 @@ interface ScrollContentProps extends PropsWithChildren {
 /** A padded, scrolling screen body that keeps the focused field visible. */
 const ScrollContent = ({ footer, onRefresh, ref, children }: ScrollContentProps): ReactNode => {
   const bottomInset = useBottomInset()
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0
   const refreshControl = useRefreshControl(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
 
@@ -41,7 +43,7 @@ const ScrollContent = ({ footer, onRefresh, ref, children }: ScrollContentProps)
         {children}
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: tabBarHeight + bottomInset }}>
           <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}

@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import type { ReactNode } from 'react'
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { type ReactNode, use } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Icon from '@/components/Icon'
@@ -20,6 +20,7 @@ interface TabBarProps extends BottomTabBarProps {
 /** Unlike the library's bar, this one grows with the system font size. */
 const TabBar = ({ state, navigation, insets, destinations, badgeCounts }: TabBarProps): ReactNode => {
   const colors = useColors()
+  const reportHeight = use(BottomTabBarHeightCallbackContext)
 
   const renderTab = ({ name, icon, label }: Destination, index: number): ReactNode => {
     const isSelected = state.index === index
@@ -53,6 +54,7 @@ const TabBar = ({ state, navigation, insets, destinations, badgeCounts }: TabBar
 
   return (
     <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.border },
