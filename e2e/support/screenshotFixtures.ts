@@ -22,7 +22,7 @@ const VARIANTS: Variant[] = [
   { name: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
 ]
 
-/** Approximates the system font scale, which enlarges all text except icons and fitted text. */
+/** The system font scale enlarges all text except icons and fitted text. */
 const SCALED_TEXT_SELECTOR = '[dir="auto"]:not([aria-hidden="true"], [data-testid="fitted-text"])'
 
 const ACCESSIBILITY_RULES = [
@@ -36,6 +36,23 @@ const ACCESSIBILITY_RULES = [
   'aria-progressbar-name',
   'aria-dialog-name',
 ]
+
+const setFontScale = (page: Page, fontScale: number): Promise<void> =>
+  page.locator(SCALED_TEXT_SELECTOR).evaluateAll((elements, scale) => {
+    document.getElementById('font-scale')?.remove()
+    if (scale === 1) {
+      return
+    }
+    const rules = elements.map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element)
+      element.dataset.textIndex = String(index)
+      return `[data-text-index="${index}"] {
+        font-size: calc(${fontSize} * ${scale}) !important;
+        line-height: calc(${lineHeight} * ${scale}) !important;
+      }`
+    })
+    document.head.insertAdjacentHTML('beforeend', `<style id="font-scale">${rules.join('')}</style>`)
+  }, fontScale)
 
 /** Saves the page once two consecutive frames are identical, which means that its animations have ended. */
 const saveStableScreenshot = async (page: Page, filePath: string): Promise<void> => {
@@ -69,7 +86,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
       for (const variant of VARIANTS) {
         await page.setViewportSize(variant.viewport)
         await page.emulateMedia({ colorScheme: variant.colorScheme ?? 'light' })
-        await page.addStyleTag({ content: `${SCALED_TEXT_SELECTOR} { zoom: ${variant.fontScale ?? 1} }` })
+        await setFontScale(page, variant.fontScale ?? 1)
         await saveStableScreenshot(page, path.join(PROJECT_DIRECTORY, 'screenshots', variant.name, `${name}.png`))
         if (variant.isAudited) {
           expect.soft(await listAccessibilityViolations(page), `${name} (${variant.name})`).toEqual([])

@@ -1,4 +1,3 @@
-import { tmpdir } from 'node:os'
 import path from 'node:path'
 
 import type { PlaywrightTestConfig } from '@playwright/test'
@@ -18,7 +17,9 @@ export const EMPTY_BACKEND: Backend = { name: 'e2e_empty', port: 8011, redisInde
 export const SCREENSHOT_BACKEND: Backend = { name: 'screenshots', port: 8012, redisIndex: 12, isSeeded: true }
 
 export const PROJECT_DIRECTORY = path.join(__dirname, '../..')
-export const MAIL_DIRECTORY = path.join(tmpdir(), 'fillgate-e2e-mail')
+/** Playwright empties it at the start of each run. */
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'test-results')
+export const MAIL_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'mail')
 
 const SMTP_PORT = 1035
 const PREVIEW_PORT = 8091
@@ -51,7 +52,8 @@ const buildBackendServer = (backend: Backend): WebServer => ({
 
 /** Returns the settings that start `backends`, the SMTP stand-in and the preview in a phone-sized Chromium. */
 export const buildBaseConfig = (backends: Backend[]): PlaywrightTestConfig => ({
-  outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
+  outputDir: OUTPUT_DIRECTORY,
+  workers: '75%',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
