@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fillgate.core.dispatcher import run_after_commit
+from fillgate.core.dispatcher import publish_after_commit
 from fillgate.core.schemas import ResponseSchema
 
 EVENT_CHANNEL = "fillgate:events"
@@ -32,9 +32,9 @@ class Event(ResponseSchema):
 
 def publish_event(session: AsyncSession, topic: Entity, location_id: UUID | None) -> None:
     message = Event(topic=topic, location_id=location_id).model_dump_json(by_alias=True)
-    run_after_commit(session, lambda redis: redis.publish(EVENT_CHANNEL, message))
+    publish_after_commit(session, EVENT_CHANNEL, message)
 
 
 def publish_access_change(session: AsyncSession, user_id: UUID) -> None:
     """Make the open sockets of `user_id` recheck their session, role and locations."""
-    run_after_commit(session, lambda redis: redis.publish(ACCESS_CHANNEL, str(user_id)))
+    publish_after_commit(session, ACCESS_CHANNEL, str(user_id))
