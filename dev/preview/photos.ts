@@ -2,10 +2,10 @@ import { Asset } from 'expo-asset'
 
 import type { Photos } from '@/device/Device'
 
+import { scanner } from './scanner'
 import carBlue from '../sample-vehicles/car-blue.jpg'
 import carRed from '../sample-vehicles/car-red.jpg'
 import carSilver from '../sample-vehicles/car-silver.jpg'
-import { scanner } from './scanner'
 
 const SAMPLE_PHOTOS = [carSilver, carBlue, carRed]
 let pickCount = 0
