@@ -20,7 +20,7 @@ import { createSeededStore } from '../../dev/fake/seed'
 const deliverCodeMail = async ({ email }: CodeRequest): Promise<void> => {
   const filePath = path.join(MAIL_DIRECTORY, randomUUID())
   await mkdir(MAIL_DIRECTORY, { recursive: true })
-  await writeFile(filePath, JSON.stringify({ to: email, subject: '', text: `Code: ${SIGN_IN_CODE}`, html: '' }))
+  await writeFile(filePath, JSON.stringify({ to: email, subject: '', text: `Your code is ${SIGN_IN_CODE}`, html: '' }))
   // Other workers read every .json file, so it must be complete when it gets that name.
   await rename(filePath, `${filePath}.json`)
 }
