@@ -36,6 +36,7 @@ async def run_schemathesis(base_url, token, path_parameters, directory):
     lines.append(f'"query.locationId" = "{path_parameters["location_id"]}"')
     (directory / "schemathesis.toml").write_text("\n".join(["[parameters]", *lines]))
     process = await asyncio.create_subprocess_exec(
+        sys.executable,
         f"{sys.prefix}/bin/schemathesis",
         "run",
         f"{base_url}/openapi.json",
