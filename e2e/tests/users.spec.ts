@@ -51,7 +51,9 @@ test('a duplicate email in another letter case is a field error', async ({ app, 
   await expect(app.getField('Login email')).toBeFocused()
 })
 
-test('a missing location is reported in view on a small phone', async ({ app }) => {
+test('a missing location is reported in view on a small phone', async ({ app, station }) => {
+  // Concurrent tests add locations, which would lengthen the form after it has scrolled.
+  await app.overrideResponse('/me', { locations: station.admin.user.locations.slice(0, 3) })
   await app.page.setViewportSize({ width: 320, height: 568 })
   await openUserList(app)
   await app.pressButton('Add')

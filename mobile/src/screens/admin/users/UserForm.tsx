@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react'
-import { type FieldErrors, useWatch } from 'react-hook-form'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
@@ -83,12 +83,15 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
   }
 
   // Role and locations cannot take the focus, which is what scrolls an invalid text field into view.
-  const revealChoiceErrors = (errors: FieldErrors<UserValues>): void => {
-    if (!errors.name && !errors.email) {
+  const { errors, submitCount } = form.formState
+  const revealChoiceErrors = useEffectEvent(() => {
+    if ((errors.role ?? errors.locationIds) && !errors.name && !errors.email) {
       Keyboard.dismiss()
-      requestAnimationFrame(() => scrollRef.current?.scrollToEnd())
+      scrollRef.current?.scrollToEnd()
     }
-  }
+  })
+  // An effect, because the error's text must be rendered before the scroll.
+  useEffect(() => revealChoiceErrors(), [submitCount])
 
   return (
     <ScrollContent
@@ -97,7 +100,7 @@ const UserForm = ({ initialUser, onSaved }: UserFormProps): ReactNode => {
         <Button
           label={t(user ? 'users.form.save' : 'users.form.invite')}
           isBusy={isPending}
-          onPress={() => form.handleSubmit(saveUser, revealChoiceErrors)()}
+          onPress={form.handleSubmit(saveUser)}
         />
       }
     >
